@@ -1,0 +1,17 @@
+import { SECOND, type Instant } from '@salver/core/rules/time';
+import { useEffect, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+
+/** The device's time. The component renders again each time that it enters a new `step`. */
+export function useNow(step: number = 10 * SECOND): Instant {
+  const { clock } = useServices();
+  const [now, setNow] = useState(() => clock.now());
+  useEffect(() => {
+    const timer = setInterval(() => {
+      const next = clock.now();
+      setNow((last) => (Math.floor(next / step) === Math.floor(last / step) ? last : next));
+    }, SECOND);
+    return () => clearInterval(timer);
+  }, [clock, step]);
+  return now;
+}

@@ -1,0 +1,3 @@
+import type { staffImport as en } from '../en/staffImport';
+
+export const staffImport: typeof en = {};

@@ -1,0 +1,52 @@
+import { notices } from '@salver/core/locales/it/notices';
+import { problems, refusals } from '@salver/core/locales/it/refusals/index';
+import { spokenLanguages } from '@salver/core/locales/it/spokenLanguages';
+import { access } from './access';
+import { attendance } from './attendance';
+import { calendar } from './calendar';
+import { chat } from './chat';
+import { common } from './common';
+import { dashboard } from './dashboard';
+import { events } from './events';
+import { history } from './history';
+import { live } from './live';
+import { notifications } from './notifications';
+import { payroll } from './payroll';
+import { people } from './people';
+import { places } from './places';
+import { planner } from './planner';
+import { privacy } from './privacy';
+import { reports } from './reports';
+import { settings } from './settings';
+import { shell } from './shell';
+import { shifts } from './shifts';
+import { staffImport } from './staffImport';
+import { timesheets } from './timesheets';
+
+export const catalogue = {
+  access,
+  attendance,
+  calendar,
+  chat,
+  common,
+  dashboard,
+  events,
+  history,
+  live,
+  notifications,
+  payroll,
+  people,
+  places,
+  planner,
+  privacy,
+  reports,
+  settings,
+  shell,
+  shifts,
+  staffImport,
+  timesheets,
+  notices,
+  problems,
+  refusals,
+  spokenLanguages,
+};

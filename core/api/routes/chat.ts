@@ -1,0 +1,7 @@
+import type { RouteGroup } from '../route';
+
+export const chatRoutes = {} satisfies RouteGroup;
+
+export const chatSocketCalls = {};
+
+export type ChatSocketEvents = object;

@@ -1,0 +1,5 @@
+import type { RouteGroup } from '../route';
+
+export const liveRoutes = {} satisfies RouteGroup;
+
+export type LiveSocketEvents = object;

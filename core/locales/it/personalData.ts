@@ -1,0 +1,3 @@
+import type { personalData as en } from '../en/personalData';
+
+export const personalData: typeof en = {};

@@ -1,0 +1,6 @@
+import { plannerRoutes } from '@salver/core/api/routes/planner';
+import { handle, type Feature } from '../../platform/feature';
+
+export const planner: Feature = {
+  routes: handle(plannerRoutes, {}),
+};

@@ -1,0 +1,6 @@
+import { privacyRoutes } from '@salver/core/api/routes/privacy';
+import { handle, type Feature } from '../../platform/feature';
+
+export const privacy: Feature = {
+  routes: handle(privacyRoutes, {}),
+};
