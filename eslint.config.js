@@ -74,6 +74,11 @@ export default defineConfig([
     }),
   },
   {
+    // Expo inlines environment variables into the app alone.
+    files: ['{server,dev/backend,test,bench}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     // Playwright's fixtures take a callback named `use`, which is no React hook.
     files: ['test/browser/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },

@@ -35,7 +35,6 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
     });
     const subscriptions = [
       realtime.on('changed', markStale),
-      realtime.on('resync', markStale),
       whenBack(realtime.connected),
       whenBack(connection),
       () => foreground.remove(),

@@ -25,8 +25,6 @@ export type SocketReply<Response> = { response: Response } | { refusal: RefusalB
 export interface SocketEvents extends ChatSocketEvents, LiveSocketEvents, NoticeSocketEvents {
   /** Something that this member can see has changed. */
   changed: Record<string, never>;
-  /** Events may have been missed, so everything must be read again. */
-  resync: Record<string, never>;
 }
 
 export type SocketEventName = keyof SocketEvents;

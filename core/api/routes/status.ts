@@ -15,6 +15,6 @@ export const statusRoutes = {
   'GET /config': {
     summary: 'What the web app needs to know of this installation',
     access: 'public',
-    response: z.object({ publicUrl: z.string(), googleMapsKey: z.string().nullable() }),
+    response: z.object({ appUrl: z.string(), googleMapsKey: z.string().nullable() }),
   },
 } satisfies RouteGroup;

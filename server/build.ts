@@ -1,0 +1,13 @@
+import { build } from 'esbuild';
+
+await build({
+  entryPoints: ['main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  sourcemap: true,
+  // Libraries load from node_modules. core/ is TypeScript, so it goes into the bundle.
+  packages: 'external',
+  alias: { '@salver/core': '../core' },
+});

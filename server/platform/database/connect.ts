@@ -1,0 +1,39 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { DB } from './tables';
+
+export type Database = Kysely<DB>;
+
+const POOL_SIZE = 10;
+const { builtins, getTypeParser } = pg.types;
+const DATE_ARRAY = 1182;
+const TEXT_ARRAY: number = 1009;
+const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+
+/** Dates stay strings, instants become ISO strings, and counts become numbers. */
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.DATE, (text) => text);
+types.setTypeParser(DATE_ARRAY, getTypeParser(TEXT_ARRAY));
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.INT8, Number);
+
+export function openPool(connectionString: string): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 30_000,
+    // Compiling a query takes longer than any of Salver's queries take to run.
+    options: '-c jit=off -c timezone=UTC',
+  });
+  // A lost connection fails the query that is using it, and the pool then replaces it.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
+
+export const connectDatabase = (connectionString: string): Database =>
+  new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: openPool(connectionString) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });

@@ -1,0 +1,39 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { Settings } from '../settings';
+
+const SELF = "'self'";
+
+export function securityHeaders({ publicUrl, googleMapsKey }: Settings): FastifyHelmetOptions {
+  const secure = publicUrl.startsWith('https:');
+  const forMap = (...sources: string[]): string[] => (googleMapsKey ? sources : []);
+  const google = forMap('https://*.googleapis.com', 'https://*.gstatic.com');
+  return {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: [SELF],
+        scriptSrc: [SELF, ...forMap('https://maps.googleapis.com', 'https://maps.gstatic.com')],
+        // react-native-web writes its styles into the page as it runs.
+        styleSrc: [SELF, "'unsafe-inline'", ...google],
+        imgSrc: [SELF, 'data:', 'blob:', ...google],
+        fontSrc: [SELF, ...google],
+        connectSrc: [
+          SELF,
+          publicUrl.replace(/^http/, 'ws'),
+          ...google,
+          ...forMap('data:', 'blob:'),
+        ],
+        workerSrc: [SELF, ...forMap('blob:')],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: [SELF],
+        frameAncestors: ["'none'"],
+      },
+    },
+    // Any stricter policy cuts the sign-in popup off from the page that opened it.
+    crossOriginOpenerPolicy: false,
+    // Google checks a map key against the page's origin.
+    referrerPolicy: { policy: 'strict-origin' },
+    strictTransportSecurity: secure,
+  };
+}
