@@ -1,0 +1,63 @@
+import type { ExpoConfig } from 'expo/config';
+
+const appId = process.env.SALVER_APP_ID ?? 'app.salver';
+const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
+const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+const BLUE = '#2563EB';
+const LOCATION_REASON =
+  'Salver checks that you are at the venue when you check in, and shows your agency where you are until you check out.';
+
+const config: ExpoConfig = {
+  name: 'Salver',
+  slug: 'salver',
+  scheme: 'salver',
+  version: '1.0.0',
+  description: 'Shifts, attendance and payroll for hospitality staffing agencies',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId, supportsTablet: true },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BLUE,
+    },
+    // A backup would carry the session and the unsent queue to another phone.
+    allowBackup: false,
+  },
+  web: { output: 'single' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BLUE },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'es', 'it'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysPermission: LOCATION_REASON,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: iosMapsKey,
+        androidGoogleMapsApiKey: androidMapsKey,
+      },
+    ],
+    'expo-secure-store',
+    'expo-web-browser',
+  ],
+  extra: {
+    serverUrl: process.env.SALVER_SERVER_URL,
+    googleMaps: { ios: Boolean(iosMapsKey), android: Boolean(androidMapsKey) },
+  },
+};
+
+export default config;

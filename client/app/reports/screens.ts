@@ -1,0 +1,3 @@
+import type { Screens } from '../navigation/ScreenDefinition';
+
+export const screens: Screens = {};

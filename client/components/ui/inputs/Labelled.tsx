@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+
+export interface LabelProps {
+  label: string;
+  /** Keeps the label for screen readers alone. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  /** Shares the width of a row. */
+  grow?: boolean;
+}
+
+interface LabelledProps extends LabelProps {
+  /** The id of the hint or error, for the control to name as its description. */
+  noteId?: string;
+  children: ReactNode;
+}
+
+/** A label above any control, and its hint or error below. */
+export function Labelled({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  noteId,
+  children,
+}: LabelledProps): ReactNode {
+  return (
+    <Stack gap={6} grow={grow}>
+      {!hideLabel && (
+        <Text variant="label" tone="soft">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text id={noteId} role="alert" tone="red">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text id={noteId} variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
