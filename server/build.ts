@@ -1,7 +1,7 @@
 import { build } from 'esbuild';
 
 await build({
-  entryPoints: ['main.ts'],
+  entryPoints: ['main.ts', 'workers/*.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',
