@@ -1,7 +1,12 @@
+create extension if not exists pg_trgm;
+create extension if not exists unaccent;
+
 create table clients (
   id uuid not null default gen_random_uuid(),
   agency_id uuid not null default current_agency() references agencies,
   name text not null,
+  contact text not null default '',
+  notes text not null default '',
   primary key (id, agency_id)
 );
 create unique index clients_name on clients (agency_id, lower(name));
@@ -49,7 +54,37 @@ create table events (
   foreign key (created_by, agency_id) references members
 );
 create index on events (agency_id, end_date);
+create index on events (venue_id);
+create index on events (client_id);
 call isolate('events');
+
+-- A recurring shift, from which its shifts are made as their dates come near.
+create table series (
+  id uuid not null default gen_random_uuid(),
+  agency_id uuid not null default current_agency(),
+  event_id uuid not null,
+  job_title_id uuid not null,
+  weekdays integer[] not null,
+  -- On the venue's clock, as HH:mm.
+  start_time text not null,
+  end_time text not null,
+  from_date date not null,
+  until_date date not null,
+  -- The last date for which shifts have been made.
+  generated_until date not null,
+  headcount integer not null check (headcount > 0),
+  required_skills text[] not null default '{}',
+  optional_skills text[] not null default '{}',
+  required_languages text[] not null default '{}',
+  unpaid_break_min integer not null default 0,
+  hourly_rate numeric,
+  primary key (id, agency_id),
+  foreign key (event_id, agency_id) references events,
+  foreign key (job_title_id, agency_id) references job_titles
+);
+create index on series (event_id);
+create index on series (generated_until) where generated_until < until_date;
+call isolate('series');
 
 create type shift_pattern as enum ('fixed', 'recurring', 'custom');
 
@@ -79,10 +114,11 @@ create table shifts (
   primary key (id, agency_id),
   unique (id, agency_id, starts_at, ends_at),
   foreign key (event_id, agency_id) references events,
+  foreign key (series_id, agency_id) references series,
   foreign key (job_title_id, agency_id) references job_titles
 );
 create index on shifts (agency_id, date);
 create index on shifts (ends_at);
-create index on shifts (event_id);
+create index on shifts (event_id, starts_at);
 create index on shifts (series_id) where series_id is not null;
 call isolate('shifts');
