@@ -1,6 +1,7 @@
 export const NOTICE_KINDS = [
   // To a worker, about a shift. `facts.count` is set where one notice stands for a series.
   'offer',
+  'offer_withdrawn',
   'open_shift',
   'booked',
   'removed',
@@ -22,6 +23,7 @@ export const NOTICE_KINDS = [
   'people_missing',
   // To organisers, about a shift and a member.
   'declined',
+  'offer_expired',
   'withdrawal',
   'claim',
   'row_queried',
