@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Clock } from '@salver/core/rules/time';
+import { randomUUID } from 'expo-crypto';
 import type { ApiClient } from './ApiClient';
 import { createConnection, type Connection } from './connection';
 import { createHttpApiClient } from './httpApiClient';
 import type { KeyValueStore, SecretStore } from './KeyValueStore';
 import type { NotificationChannel } from './NotificationChannel';
 import { devicePosition, type PositionSource } from './position';
+import { createQueue } from './queue/createQueue';
+import type { Queue } from './queue/Queue';
 import { beforeCache, createReadCache, type ReadCache } from './readCache';
 import { createRealtime, type Realtime } from './realtime';
 import { secretStore } from './secretStore';
@@ -26,6 +29,7 @@ export interface AppServices extends Device {
   connection: Connection;
   realtime: Realtime;
   cache: ReadCache;
+  queue: Queue;
   notificationChannel?: NotificationChannel;
 }
 
@@ -44,5 +48,6 @@ export function connectServices(serverUrl: string, device: Device): AppServices 
   const connection = createConnection(storage);
   const api = createHttpApiClient(serverUrl, session, connection);
   const realtime = createRealtime(serverUrl, session, api, connection);
-  return { ...device, storage, serverUrl, api, session, connection, realtime, cache };
+  const queue = createQueue({ ...device, storage, session, connection, api, newId: randomUUID });
+  return { ...device, storage, serverUrl, api, session, connection, realtime, cache, queue };
 }
