@@ -1,3 +1,4 @@
+import { remembered } from './remembered';
 import { minorDigits, type Decimal } from './rules/money';
 import {
   MINUTE,
@@ -53,14 +54,6 @@ export interface Format {
   distance(metres: number): string;
   /** An amount or a rate. A rate keeps any decimals that it has beyond the minor unit. */
   money(amount: Decimal, currency: string): string;
-}
-
-function remembered<Value>(create: (key: string) => Value): (key: string) => Value {
-  const values = new Map<string, Value>();
-  return (key) => {
-    if (!values.has(key)) values.set(key, create(key));
-    return values.get(key) as Value;
-  };
 }
 
 export const formatFor: (locale: string) => Format = remembered((locale): Format => {

@@ -13,6 +13,8 @@ export const NOTICE_KINDS = [
   'claim_accepted',
   'claim_rejected',
   'query_answered',
+  'approval_undone',
+  'conflict_settled',
   // To a worker, with `facts` of `payslipId`, `fromDate` and `toDate`.
   'payslip_ready',
   'paid',
