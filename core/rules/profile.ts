@@ -58,3 +58,6 @@ export const presetOf = (availability: WeeklyAvailability): AvailabilityPreset |
 /** `leaving` is an inactive member whose deletion has been requested. */
 export const MEMBER_STATES = ['active', 'inactive', 'leaving'] as const;
 export type MemberState = (typeof MEMBER_STATES)[number];
+
+/** How many people a list of the team starts with, and grows to. */
+export const TEAM_PAGE = { first: 50, most: 1000 } as const;

@@ -1,1 +1,8 @@
-export const people = {};
+export const people = {
+  state: {
+    active: 'Active',
+    notSignedIn: 'Not joined yet',
+    inactive: 'Inactive',
+    leaving: 'Deletion requested',
+  },
+};

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../../rules/permissions';
-import { MEMBER_STATES, PROFILE_LIMITS as LIMITS } from '../../rules/profile';
+import { MEMBER_STATES, PROFILE_LIMITS as LIMITS, TEAM_PAGE } from '../../rules/profile';
 import {
   clockTime,
   date,
@@ -144,7 +144,7 @@ export const peopleRoutes = {
     access: 'organise',
     query: teamFilter.extend({
       offset: z.coerce.number<number>().int().min(0).max(1_000_000).default(0),
-      limit: z.coerce.number<number>().int().min(1).max(1000).default(50),
+      limit: z.coerce.number<number>().int().min(1).max(TEAM_PAGE.most).default(TEAM_PAGE.first),
     }),
     response: z.object({ members: z.array(teamMember), total: z.number() }),
   },
