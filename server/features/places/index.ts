@@ -1,6 +1,45 @@
 import { placeRoutes } from '@salver/core/api/routes/places';
 import { handle, type Feature } from '../../platform/feature';
+import { townsByCountry } from './gazetteer';
+import { hasStreets, searchStreets } from './streets';
+import { nearestTown, searchTowns, timeZoneAt } from './towns';
+
+const MOST_PLACES = 8;
+const MOST_TOWNS_BESIDE_STREETS = 3;
 
 export const places: Feature = {
-  routes: handle(placeRoutes, {}),
+  routes: handle(placeRoutes, {
+    'GET /places': async (scope, { query: { text } }) => {
+      const streets = await searchStreets(scope, text, MOST_PLACES);
+      if (streets[0]?.kind === 'address') return { places: streets };
+      return async () => {
+        const { country } = scope.agency;
+        let towns = await searchTowns(
+          text,
+          country,
+          streets.length > 0 ? MOST_TOWNS_BESIDE_STREETS : MOST_PLACES,
+        );
+        // An address that is not loaded still leads to its town, from which a pin can be dropped.
+        if (towns.length + streets.length === 0) {
+          towns = await searchTowns(
+            text.split(/[\d,]/).findLast((part) => part.trim()) ?? '',
+            country,
+            MOST_PLACES,
+          );
+        }
+        return { places: [...towns, ...streets].slice(0, MOST_PLACES) };
+      };
+    },
+    'POST /places/describe':
+      async (_, { body }) =>
+      async () => {
+        const area = (await nearestTown(body))?.name ?? '';
+        return { ...body, label: area, area, approximate: false, timeZone: timeZoneAt(body) };
+      },
+    'GET /places/coverage': async ({ db, afterCommit }) => {
+      // The app asks this as it shows the search box, so the towns load while the person types.
+      afterCommit(async () => void (await townsByCountry()));
+      return { hasStreets: await hasStreets(db) };
+    },
+  }),
 };
