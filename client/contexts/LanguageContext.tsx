@@ -3,6 +3,7 @@ import { useLocales } from 'expo-localization';
 import { createInstance, type i18n } from 'i18next';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 import { useStoredState } from '@/hooks/useStoredState';
 import { catalogue as english } from '@/locales/en';
@@ -61,6 +62,10 @@ export function LanguageProvider({ children }: { children: ReactNode }): ReactNo
       current = false;
     };
   }, [choiceRead, loaded, wanted, online]);
+
+  useEffect(() => {
+    if (Platform.OS === 'web' && loaded) document.documentElement.lang = loaded;
+  }, [loaded]);
 
   const region = preferred[0]?.regionCode;
   const state = useMemo(() => {

@@ -2,8 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
-import { paperSettings, paperThemes } from '@/components/ui/theme/paper';
+import { ThemeProvider as PaperProvider } from 'react-native-paper';
+import { paperThemes } from '@/components/ui/theme/paper';
 import { themes } from '@/components/ui/theme/tokens';
 import { ActiveThemeContext } from '@/components/ui/theme/useTheme';
 import { useStoredState } from '@/hooks/useStoredState';
@@ -31,7 +31,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ThemeChoiceContext value={state}>
       <ActiveThemeContext value={themes[scheme]}>
-        <PaperProvider theme={paperThemes[scheme]} settings={paperSettings}>
+        <PaperProvider theme={paperThemes[scheme]}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           {children}
         </PaperProvider>

@@ -13,7 +13,7 @@ interface AvatarProps {
   icon?: IconName;
 }
 
-function initialsOf(name: string): string {
+export function initialsOf(name: string): string {
   const [first = '', ...others] = name
     .trim()
     .split(/\s+/)

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useText } from '@/hooks/useText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { space, type Ink } from './theme/tokens';
+import { useTheme } from './theme/useTheme';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -41,9 +41,10 @@ export function EmptyState({
 
 export function Loading(): ReactNode {
   const t = useText();
+  const { colors } = useTheme();
   return (
     <View style={styles.state}>
-      <ActivityIndicator size={32} aria-label={t('common.loading')} />
+      <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
     </View>
   );
 }

@@ -63,4 +63,13 @@ export const shell = {
   badTime: 'Enter a time such as {{example}}.',
   badNumber: 'Enter a number such as {{example}}.',
   ambiguous: 'This could mean {{first}} or {{second}}. Type the one you mean.',
+  map: {
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    recentre: 'Recentre',
+    north: 'N',
+    scale: 'North is up. One square is {{distance}}.',
+    pin: 'Pin',
+    you: 'You are here',
+  },
 };

@@ -66,4 +66,13 @@ export const shell: typeof en = {
   badTime: 'Escribe una hora como {{example}}.',
   badNumber: 'Escribe un número como {{example}}.',
   ambiguous: 'Puede ser {{first}} o {{second}}. Escribe el que quieres decir.',
+  map: {
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    recentre: 'Centrar',
+    north: 'N',
+    scale: 'El norte está arriba. Cada cuadro mide {{distance}}.',
+    pin: 'Marcador',
+    you: 'Estás aquí',
+  },
 };

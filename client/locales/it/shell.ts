@@ -66,4 +66,13 @@ export const shell: typeof en = {
   badTime: 'Inserisci un orario come {{example}}.',
   badNumber: 'Inserisci un numero come {{example}}.',
   ambiguous: 'Può voler dire {{first}} o {{second}}. Scrivi quello che intendi.',
+  map: {
+    zoomIn: 'Ingrandisci',
+    zoomOut: 'Riduci',
+    recentre: 'Ricentra',
+    north: 'N',
+    scale: 'Il nord è in alto. Ogni quadrato misura {{distance}}.',
+    pin: 'Segnaposto',
+    you: 'Sei qui',
+  },
 };

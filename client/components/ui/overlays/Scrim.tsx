@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { space } from '../theme/tokens';
 import { makeStyles } from '../theme/useTheme';
 
 interface ScrimProps {
   label: string;
   centred: boolean;
+  /** Another sheet or a question is over this one. */
+  covered?: boolean;
   /** Called for a press outside, Escape and Android's back button. */
   onDismiss(): void;
   children: ReactNode;
 }
 
-export function Scrim({ label, centred, onDismiss, children }: ScrimProps): ReactNode {
+export function Scrim({ label, centred, covered, onDismiss, children }: ScrimProps): ReactNode {
   const styles = useStyles();
   return (
     <Modal
@@ -20,6 +22,7 @@ export function Scrim({ label, centred, onDismiss, children }: ScrimProps): Reac
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onDismiss}
     >
       <View

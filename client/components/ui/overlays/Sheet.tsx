@@ -2,6 +2,7 @@ import { use, useId, useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InViewContext } from '@/contexts/InViewContext';
+import { useObservable } from '@/hooks/useObservable';
 import { useText } from '@/hooks/useText';
 import { IconButton } from '../IconButton';
 import { ButtonBar } from '../page/ButtonBar';
@@ -55,8 +56,10 @@ function OpenSheet({
   const phone = useLayout() === 'phone';
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
-  const { sheets } = useOverlays();
+  const { sheets, question } = useOverlays();
   const id = useId();
+  const open = useObservable(sheets);
+  const covered = useObservable(question) !== null || open.slice(0, -1).includes(id);
 
   useLayoutEffect(() => {
     sheets.set([...sheets.get(), id]);
@@ -102,7 +105,7 @@ function OpenSheet({
   );
 
   return (
-    <Scrim label={title} centred={!phone} onDismiss={close}>
+    <Scrim label={title} centred={!phone} covered={covered} onDismiss={close}>
       <DragPanel
         draggable={phone}
         handle={header}

@@ -1,8 +1,4 @@
-import Feather from '@expo/vector-icons/Feather';
-import type { ComponentProps } from 'react';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
-import type { MD3Theme, PaperProvider } from 'react-native-paper';
-import type { IconName } from '../Icon';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { themes, type Theme } from './tokens';
 
 function paperTheme(base: MD3Theme, { colors, tones }: Theme): MD3Theme {
@@ -40,10 +36,4 @@ function paperTheme(base: MD3Theme, { colors, tones }: Theme): MD3Theme {
 export const paperThemes = {
   light: paperTheme(MD3LightTheme, themes.light),
   dark: paperTheme(MD3DarkTheme, themes.dark),
-};
-
-export const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, color, size }) => (
-    <Feather name={name as IconName} color={color} size={size} aria-hidden />
-  ),
 };

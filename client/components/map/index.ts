@@ -1,0 +1,2 @@
+export type { MapPin, VenueMapProps } from './mapProps';
+export { VenueMap } from './VenueMap';
