@@ -3,8 +3,9 @@ import { eligibilityFor, type Eligibility } from '@salver/core/rules/eligibility
 import { isOnCrew, saidNo, unbookedSlots, wasTakenOff } from '@salver/core/rules/offers';
 import { toIso, type DateRange } from '@salver/core/rules/time';
 import type { AgencyScope, MemberScope } from '../../platform/scope';
-import { notify } from '../notices/notify';
-import { loadRoster, type RosterWorker } from './roster';
+import { trimOffers } from './places';
+import { loadRoster } from './roster';
+import { tellWorkers } from './tell';
 import { closureOf, findVacancies, lockVacancy, type Vacancy } from './vacancies';
 
 /** An open shift is also for those who were asked before, unless an organiser took them off it. */
@@ -30,34 +31,35 @@ export async function openShiftsFor(scope: MemberScope, range: DateRange): Promi
   return withRoom.filter((shift) => worker && openEligibility(scope, shift).admits(worker));
 }
 
-/** Tells everyone who could take the shift and has not said no to it. Returns how many they are. */
-export async function advertise(
-  scope: AgencyScope,
-  shift: Vacancy,
-  roster: RosterWorker[],
-): Promise<number> {
-  const told = roster.filter(openEligibility(scope, shift).admits).filter(({ id }) => {
-    const place = shift.places.get(id);
-    return !place || !(isOnCrew(place) || saidNo(place));
-  });
-  await notify(
-    scope,
-    told.map(({ id }) => ({ kind: 'open_shift', memberId: id, shiftId: shift.id })),
+/** Tells everyone who could take a shift and has not said no to it. Returns how many they are. */
+export async function advertise(scope: AgencyScope, shifts: readonly Vacancy[]): Promise<number> {
+  if (shifts.length === 0) return 0;
+  const roster = await loadRoster(scope, shifts);
+  const news = shifts.flatMap((shift) =>
+    roster
+      .filter(openEligibility(scope, shift).admits)
+      .filter(({ id }) => {
+        const place = shift.places.get(id);
+        return !place || !(isOnCrew(place) || saidNo(place));
+      })
+      .map(({ id }) => ({ shift, memberId: id })),
   );
-  return told.length;
+  await tellWorkers(scope, 'open_shift', news);
+  return news.length;
 }
 
 export async function setOpenToAll(
   scope: AgencyScope,
   shiftId: string,
   openToAll: boolean,
-): Promise<{ told: number }> {
+): Promise<number> {
   const shift = await lockVacancy(scope, shiftId);
-  if (shift.openToAll === openToAll) return { told: 0 };
+  if (shift.openToAll === openToAll) return 0;
   const closure = closureOf(shift, scope.now) ?? (unbookedSlots(shift) === 0 && 'shift_full');
   if (openToAll && closure) throw new Refusal(closure);
 
   await scope.db.updateTable('shifts').set({ openToAll }).where('id', '=', shiftId).execute();
   scope.touch({ everyone: true });
-  return { told: openToAll ? await advertise(scope, shift, await loadRoster(scope, [shift])) : 0 };
+  await trimOffers(scope, [{ ...shift, openToAll }]);
+  return advertise(scope, openToAll ? [shift] : []);
 }

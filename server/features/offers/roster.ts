@@ -24,7 +24,7 @@ export const commitmentTo = (
   booked: boolean,
 ): Commitment => ({ shiftId: id, date, start, end, booked });
 
-async function loadWorkers(
+export async function loadWorkers(
   { db }: AgencyScope,
   memberIds?: readonly string[],
 ): Promise<RosterWorker[]> {

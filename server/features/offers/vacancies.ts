@@ -16,6 +16,7 @@ export interface Place extends Standing {
   shiftId: string;
   memberId: string;
   withSeries: boolean;
+  expiresAt: string | null;
 }
 
 /** A shift with all that staffing it needs. */
@@ -68,7 +69,15 @@ export async function findVacancies(
   const shiftIds = rows.map((row) => row.id);
   const allPlaces = await scope.db
     .selectFrom('assignments')
-    .select(['id', 'shiftId', 'memberId', 'withSeries', 'cause', stateAt(scope.now).as('state')])
+    .select([
+      'id',
+      'shiftId',
+      'memberId',
+      'withSeries',
+      'expiresAt',
+      'cause',
+      stateAt(scope.now).as('state'),
+    ])
     .where(isAnyOf('shiftId', shiftIds))
     .orderBy('offeredAt')
     .orderBy('score', 'desc')
