@@ -61,6 +61,8 @@ create table pay_periods (
   status period_status not null default 'open',
   -- Outlasts a reopening, since the payslips that were issued do.
   finalized_at timestamptz,
+  -- The overtime and premium settings that it was finalized with, which it keeps if reopened.
+  terms jsonb,
   paid_on date,
   primary key (id, agency_id),
   constraint pay_periods_no_overlap

@@ -1,8 +1,18 @@
 import { documents } from './documents';
 import { mail } from './mail';
 import { notices } from './notices';
+import { payrollWorkbook } from './payrollWorkbook';
 import { personalData } from './personalData';
 import { spokenLanguages } from './spokenLanguages';
 import { problems, refusals } from './refusals';
 
-export const es = { documents, mail, notices, personalData, spokenLanguages, problems, refusals };
+export const es = {
+  documents,
+  mail,
+  notices,
+  payrollWorkbook,
+  personalData,
+  spokenLanguages,
+  problems,
+  refusals,
+};

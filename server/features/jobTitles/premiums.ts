@@ -3,7 +3,11 @@ import type { AgencyScope } from '../../platform/scope';
 import { recordAudit } from '../audit/record';
 
 export async function readPremiums({ db }: AgencyScope): Promise<PremiumRules> {
-  return (await db.selectFrom('premiums').selectAll().executeTakeFirst()) ?? NO_PREMIUMS;
+  const saved = await db
+    .selectFrom('premiums')
+    .select(['nightPercent', 'nightFrom', 'nightTo', 'sundayPercent', 'holidayPercent'])
+    .executeTakeFirst();
+  return saved ?? NO_PREMIUMS;
 }
 
 export async function savePremiums(scope: AgencyScope, rules: PremiumRules): Promise<void> {
