@@ -10,6 +10,7 @@ export const AUDIT_ACTIONS = [
   'roll_call_in',
   'roll_call_out',
   'radius_overridden',
+  'radius_restored',
   'eligibility_waived',
   'no_show_replaced',
   'venue_moved',

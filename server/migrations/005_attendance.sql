@@ -19,6 +19,9 @@ create table attendances (
   check_out_lat double precision,
   check_out_lng double precision,
   check_out_by uuid,
+  -- Salver wrote the check-out, so a person's own may still replace it.
+  out_automatic boolean not null default false,
+  reminded_at timestamptz,
   late boolean not null default false,
   offline_recorded boolean not null default false,
   -- What needs a person's look: see REVIEW_FLAGS in core/rules/attendanceFlags.ts.
@@ -64,3 +67,40 @@ create unique index attendances_one_open on attendances (member_id) where status
 create index on attendances (shift_id);
 create index on attendances (member_id, in_at);
 call isolate('attendances');
+
+-- Every punch as it arrived. Its id commits with its effect, so a resend changes nothing.
+create table punches (
+  id uuid not null,
+  agency_id uuid not null default current_agency(),
+  assignment_id uuid not null,
+  direction text not null check (direction in ('in', 'out')),
+  at timestamptz not null,
+  lat double precision,
+  lng double precision,
+  recorded_by uuid not null,
+  received_at timestamptz not null,
+  primary key (assignment_id, id),
+  foreign key (assignment_id, agency_id) references assignments on delete cascade,
+  foreign key (recorded_by, agency_id) references members
+);
+call isolate('punches');
+
+create table location_pings (
+  id uuid not null default gen_random_uuid(),
+  agency_id uuid not null default current_agency(),
+  attendance_id uuid not null,
+  -- Numbers the ping intervals. Each holds one ping, however many devices send how often.
+  slot integer not null,
+  at timestamptz not null,
+  lat double precision not null,
+  lng double precision not null,
+  accuracy_m double precision not null,
+  page_only boolean not null default false,
+  primary key (attendance_id, slot),
+  foreign key (attendance_id, agency_id) references attendances on delete cascade
+);
+create index on location_pings (at);
+call isolate('location_pings');
+
+-- The start for which missing people have been counted. A shift that moves is counted again.
+alter table shifts add column missing_counted_for timestamptz;

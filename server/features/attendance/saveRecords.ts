@@ -1,0 +1,48 @@
+import type { AttendanceRecord } from '@salver/core/rules/punches';
+import { sql } from 'kysely';
+import { json } from '../../platform/database/sql';
+import type { AgencyScope } from '../../platform/scope';
+import type { Origins, Place } from './situations';
+
+export type RecordToSave = Place & Origins & AttendanceRecord;
+
+/** The columns that a punch may write, with their types. */
+const WRITTEN = {
+  assignmentId: 'uuid',
+  shiftId: 'uuid',
+  memberId: 'uuid',
+  status: 'attendance_status',
+  checkInAt: 'timestamptz',
+  checkInLat: 'float8',
+  checkInLng: 'float8',
+  checkInBy: 'uuid',
+  checkOutAt: 'timestamptz',
+  checkOutLat: 'float8',
+  checkOutLng: 'float8',
+  checkOutBy: 'uuid',
+  outAutomatic: 'boolean',
+  late: 'boolean',
+  offlineRecorded: 'boolean',
+  flags: 'text[]',
+  claim: 'claim_state',
+  claimCause: 'text',
+  extraPunches: 'jsonb',
+} satisfies Partial<Record<keyof RecordToSave, string>>;
+
+const fields = Object.keys(WRITTEN) as (keyof typeof WRITTEN)[];
+const columns = sql.join(fields.map((field) => sql.ref(field)));
+const excluded = sql.join(fields.map((field) => sql.ref(`excluded.${field}`)));
+const typed = sql.raw(
+  Object.entries(WRITTEN)
+    .map(([field, type]) => `"${field}" ${type}`)
+    .join(),
+);
+
+export async function saveRecords({ db }: AgencyScope, records: RecordToSave[]): Promise<void> {
+  if (records.length === 0) return;
+  const rows = records.map((record) => Object.fromEntries(fields.map((f) => [f, record[f]])));
+  await sql`
+    insert into attendances (${columns})
+    select * from json_to_recordset(${json(rows)}) as saved (${typed})
+    on conflict (assignment_id) do update set (${columns}) = (${excluded})`.execute(db);
+}
