@@ -1,5 +1,5 @@
 import { HOUR, localSpan, toIso, WEEK } from '@salver/core/rules/time';
-import { caller, signUp } from './caller';
+import { caller } from '../../bench/support/caller';
 
 export const VENUE = { lat: 45.46, lng: 9.19 };
 /** 500 m north of the venue. */
@@ -7,6 +7,15 @@ export const FAR_AWAY = { lat: 45.4645, lng: 9.19 };
 export const ALWAYS = Object.fromEntries(
   WEEK.map((day) => [day, [{ from: '00:00', to: '24:00' }]]),
 );
+
+export async function signUp({ db, clock }, name = 'Newcomer') {
+  const account = await db
+    .insertInto('accounts')
+    .values({ name, createdAt: toIso(clock.now()) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return account.id;
+}
 
 /** An agency in Milan with its manager, and builders that put records straight into its tables. */
 export async function createAgency(stage, values = {}) {

@@ -1,39 +1,13 @@
-import { once } from 'node:events';
-import { createServer as createListener } from 'node:net';
 import { createServer } from '@salver/server/createServer';
 import { connectDatabase } from '@salver/server/platform/database/connect';
+import { caller } from '../../bench/support/caller';
+import { freePort, localSettings } from '../../bench/support/localSettings';
 import { createScratchDatabase } from '../../dev/backend/localDatabase';
 import { movableClock } from '../../dev/backend/movableClock';
-import { createAgency } from './agency';
-import { caller, signUp } from './caller';
+import { createAgency, signUp } from './agency';
 
 /** Monday 3 May 2027, 08:00 in Rome. */
 export const START = '2027-05-03T06:00:00Z';
-
-export async function freePort() {
-  const listener = createListener().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
-  await new Promise((resolve) => listener.close(resolve));
-  return port;
-}
-
-export function testSettings(databaseUrl, port) {
-  const url = `http://127.0.0.1:${port}`;
-  return {
-    databaseUrl,
-    host: '127.0.0.1',
-    port,
-    publicUrl: url,
-    appUrl: url,
-    otherAppOrigins: [],
-    sessionSecret: 'a secret that only the tests ever use',
-    trustedProxies: [],
-    logLevel: 'info',
-    signIn: { providers: [] },
-    chromiumPath: process.env.CHROMIUM_PATH,
-  };
-}
 
 /**
  * The real server on a scratch database, with a clock that stands still unless `ticking`.
@@ -66,7 +40,7 @@ export async function startStage({
     return { ...server, close, url: `http://127.0.0.1:${settings.port}` };
   }
 
-  const defaults = testSettings(scratch.url, await freePort());
+  const defaults = localSettings(scratch.url, await freePort());
   const settings = {
     ...defaults,
     ...(typeof overrides === 'function' ? await overrides(defaults) : overrides),

@@ -13,19 +13,13 @@ export const places: Feature = {
       const streets = await searchStreets(scope, text, MOST_PLACES);
       if (streets[0]?.kind === 'address') return { places: streets };
       return async () => {
-        const { country } = scope.agency;
-        let towns = await searchTowns(
-          text,
-          country,
-          streets.length > 0 ? MOST_TOWNS_BESIDE_STREETS : MOST_PLACES,
-        );
+        const thorough = streets.length === 0;
+        const most = thorough ? MOST_PLACES : MOST_TOWNS_BESIDE_STREETS;
+        let towns = await searchTowns(text, scope.agency.country, { most, thorough });
         // An address that is not loaded still leads to its town, from which a pin can be dropped.
-        if (towns.length + streets.length === 0) {
-          towns = await searchTowns(
-            text.split(/[\d,]/).findLast((part) => part.trim()) ?? '',
-            country,
-            MOST_PLACES,
-          );
+        const lastPart = text.split(/[\d,]/).findLast((part) => part.trim()) ?? text;
+        if (thorough && towns.length === 0 && lastPart !== text) {
+          towns = await searchTowns(lastPart, scope.agency.country, { most, thorough });
         }
         return { places: [...towns, ...streets].slice(0, MOST_PLACES) };
       };

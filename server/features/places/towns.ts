@@ -31,73 +31,71 @@ function placeOf(town: Town, typed: string): FoundPlace {
   };
 }
 
-/** The best matches first: by how well the name fits, by being in the country, and by size. */
-export async function searchTowns(
-  text: string,
-  country: string,
-  most: number,
-): Promise<FoundPlace[]> {
-  // What follows a comma or a bracket is a region or a country: "Monza (MB)".
-  const [typed = ''] = text.split(/[,(]/);
-  const key = keyOf(typed);
-  if (key.length < 2) return [];
-  const [whole, start, laterWord] = [`,${key},`, `,${key}`, ` ${key}`];
-  const fitOf = ({ keys }: Town): number =>
-    !keys.includes(key)
-      ? 0
-      : keys.includes(whole)
-        ? 5
-        : keys.includes(start)
-          ? 3
-          : Number(keys.includes(laterWord));
-
-  const byCountry = await townsByCountry();
-  const matches: { town: Town; fit: number }[] = [];
-  const collect = (smallestAbroad: number): void => {
-    for (const [code, towns] of byCountry) {
-      for (const town of towns) {
-        if (code !== country && town.population < smallestAbroad) break;
-        const fit = fitOf(town);
-        if (fit > 0) matches.push({ town, fit });
-      }
-    }
-  };
-  collect(SMALLEST_ABROAD);
-  if (!matches.some(({ town }) => town.country === country)) {
-    for (const town of byCountry.get(country) ?? []) {
-      const slips = Math.min(...town.keys.split(',').map((name) => slipsBetween(key, name)));
-      if (slips < Infinity) matches.push({ town, fit: 3 - slips });
-    }
-  }
-  if (matches.length === 0) collect(0);
-  return matches
-    .map(({ town, fit }) => ({
-      town,
-      rank:
-        fit +
-        (town.country === country ? 3 : 0) +
-        Math.log10(town.population + 1) -
-        Number(town.minor),
-    }))
-    .sort((a, b) => b.rank - a.rank)
-    .slice(0, most)
-    .map(({ town }) => placeOf(town, typed));
-}
-
 const namesByCountry = new Map<string, Map<string, Town[]>>();
 
-/** The country's town of exactly this name. A region, as in "Samone (TN)", chooses among several. */
-export async function findTown(name: string, country: string): Promise<FoundPlace | undefined> {
+/** A country's towns under each of their names, largest first. */
+async function namesIn(country: string): Promise<Map<string, Town[]>> {
   const towns = (await townsByCountry()).get(country) ?? [];
   let names = namesByCountry.get(country);
   if (!names) {
     names = new Map();
     for (const town of towns) {
-      for (const key of town.keys.slice(1, -1).split(','))
+      for (const key of town.keys.slice(1, -1).split(',')) {
         names.set(key, [...(names.get(key) ?? []), town]);
+      }
     }
     namesByCountry.set(country, names);
   }
+  return names;
+}
+
+/**
+ * The best matches first: by how well the name fits, by being in the country, and by size.
+ * `thorough` goes on to typos and to villages abroad when nothing else is found.
+ */
+export async function searchTowns(
+  text: string,
+  country: string,
+  { most, thorough }: { most: number; thorough: boolean },
+): Promise<FoundPlace[]> {
+  // What follows a comma or a bracket is a region or a country: "Monza (MB)".
+  const [typed = ''] = text.split(/[,(]/);
+  const key = keyOf(typed);
+  if (key.length < 2) return [];
+
+  const byCountry = await townsByCountry();
+  const fits = new Map<Town, number>();
+  const collect = (smallestAbroad: number): void => {
+    for (const [code, towns] of byCountry) {
+      for (const town of towns) {
+        if (code !== country && town.population < smallestAbroad) break;
+        if (!town.keys.includes(key)) continue;
+        if (town.keys.includes(`,${key},`)) fits.set(town, 5);
+        else if (town.keys.includes(`,${key}`)) fits.set(town, 3);
+        else if (town.keys.includes(` ${key}`)) fits.set(town, 1);
+      }
+    }
+  };
+  collect(SMALLEST_ABROAD);
+  if (thorough && ![...fits.keys()].some((town) => town.country === country)) {
+    for (const [name, towns] of await namesIn(country)) {
+      const slips = slipsBetween(key, name);
+      if (slips < Infinity)
+        for (const town of towns) fits.set(town, Math.max(3 - slips, fits.get(town) ?? 0));
+    }
+    if (fits.size === 0) collect(0);
+  }
+  const rankOf = ([town, fit]: [Town, number]): number =>
+    fit + (town.country === country ? 3 : 0) + Math.log10(town.population + 1) - Number(town.minor);
+  return [...fits]
+    .sort((a, b) => rankOf(b) - rankOf(a))
+    .slice(0, most)
+    .map(([town]) => placeOf(town, typed));
+}
+
+/** The country's town of exactly this name. A region, as in "Samone (TN)", chooses among several. */
+export async function findTown(name: string, country: string): Promise<FoundPlace | undefined> {
+  const names = await namesIn(country);
   const [typed = '', region = ''] = name.split(/[,(]/);
   const key = keyOf(typed);
   const namesakes = names.get(key) ?? [];
