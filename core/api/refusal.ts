@@ -29,6 +29,7 @@ const STATUS: Partial<Record<RefusalKey, number>> = {
   not_found: 404,
   too_large: 413,
   rate_limited: 429,
+  too_many_tries: 429,
   server_error: 500,
   unavailable: 503,
 };

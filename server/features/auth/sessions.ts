@@ -1,8 +1,9 @@
-import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
-import { Refusal } from '@salver/core/api/refusal';
-import type { SessionTokens } from '@salver/core/api/routes/auth';
+import { timingSafeEqual } from 'node:crypto';
+import { found, Refusal } from '@salver/core/api/refusal';
+import type { SessionTokens, SignedInDevice } from '@salver/core/api/routes/auth';
 import { DAY, toIso } from '@salver/core/rules/time';
-import type { OpenScope } from '../../platform/scope';
+import type { AccountScope, OpenScope } from '../../platform/scope';
+import { hashOf, keyedHashOf, randomToken } from '../../platform/secrets';
 import { signSessionToken } from '../../platform/sessionToken';
 
 /** A session that has not been refreshed for this long is over. */
@@ -10,14 +11,11 @@ export const SESSION_IDLE_LIMIT = 90 * DAY;
 
 type SessionScope = Pick<OpenScope, 'shared' | 'settings' | 'now'>;
 
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('hex');
-
-const sealOf = (text: string, secret: string): string =>
-  createHmac('sha256', secret).update(`refresh ${text}`).digest('base64url');
+const sealOf = (text: string, secret: string): string => keyedHashOf(`refresh ${text}`, secret);
 
 /** The seal proves that Salver issued a token, so that a made-up one cannot end a session. */
 function newRefreshToken(sessionId: string, secret: string): string {
-  const text = `${sessionId}.${randomBytes(32).toString('base64url')}`;
+  const text = `${sessionId}.${randomToken()}`;
   return `${text}.${sealOf(text, secret)}`;
 }
 
@@ -83,4 +81,33 @@ export async function refreshSession(scope: OpenScope, presented: string): Promi
     now,
   );
   return { ...session, sessionToken, refreshToken };
+}
+
+export const listDevices = ({
+  shared,
+  accountId,
+  sessionId,
+}: AccountScope): Promise<SignedInDevice[]> =>
+  shared
+    .selectFrom('sessions')
+    .select(['id', 'device', 'createdAt', 'refreshedAt'])
+    .select((eb) => eb('id', '=', sessionId).$castTo<boolean>().as('current'))
+    .where('accountId', '=', accountId)
+    .orderBy('current', 'desc')
+    .orderBy('refreshedAt', 'desc')
+    .execute();
+
+export async function signOutDevice(scope: AccountScope, sessionId: string): Promise<void> {
+  found((await listDevices(scope)).find(({ id }) => id === sessionId));
+  await endSession(scope, sessionId);
+}
+
+export async function signOutOtherDevices(scope: AccountScope): Promise<void> {
+  const ended = await scope.shared
+    .deleteFrom('sessions')
+    .where('accountId', '=', scope.accountId)
+    .where('id', '<>', scope.sessionId)
+    .returning('id')
+    .execute();
+  if (ended.length > 0) scope.closeSockets({ sessionIds: ended.map(({ id }) => id) });
 }

@@ -17,18 +17,20 @@ export interface NewNotice {
 
 /** Stores notices in this transaction. Their members' screens reload once it commits. */
 export async function notify(scope: AgencyScope, notices: NewNotice[]): Promise<void> {
+  if (notices.length === 0) return;
   const createdAt = toIso(scope.now);
   for (const batch of chunks(notices, ROWS_PER_INSERT)) {
     const rows = batch.map(({ facts = {}, ...notice }) => ({
       ...notice,
       facts: json(facts),
       createdAt,
+      toMail: scope.settings.mail !== undefined,
     }));
     await scope.db.insertInto('notices').values(rows).execute();
   }
   const memberIds = unique(notices.map((notice) => notice.memberId));
   scope.touch({ memberIds });
-  scope.emit({ memberIds }, 'notice.new', {});
+  scope.emit({ memberIds }, 'notice.new', { agencyId: scope.agency.id });
 }
 
 /** Gives the notices to every active member with the permission, except the one who is acting. */

@@ -14,6 +14,7 @@ export const status: Feature = {
     'GET /config': async ({ settings }) => ({
       appUrl: settings.appUrl,
       googleMapsKey: settings.googleMapsKey ?? null,
+      sendsMail: settings.mail !== undefined,
     }),
   }),
 };

@@ -1,0 +1,61 @@
+import type { Notice } from '@salver/core/api/routes/notices';
+import type { ResponseOf } from '@salver/core/api/table';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { DB } from '../../platform/database/tables';
+import type { AgencyScope, MemberScope } from '../../platform/scope';
+
+const PAGE = 40;
+
+/** Notices, with the names that they are about as those are now. */
+export const noticesWithNames = ({ db }: AgencyScope): SelectQueryBuilder<DB, 'notices', Notice> =>
+  db
+    .selectFrom('notices')
+    .select([
+      'notices.id',
+      'notices.kind',
+      'notices.facts',
+      'notices.createdAt',
+      sql`notices.read_at is not null`.as('read'),
+      sql`(select json_build_object('id', id, 'name', name)
+        from members where id = notices.about_member_id)`.as('about'),
+      sql`(select json_build_object(
+          'id', shifts.id, 'eventId', events.id, 'eventName', events.name,
+          'venueName', venues.name, 'timeZone', venues.time_zone, 'jobTitle', job_titles.name,
+          'date', shifts.date, 'startsAt', shifts.starts_at, 'endsAt', shifts.ends_at)
+        from shifts
+        join events on events.id = shifts.event_id
+        join venues on venues.id = events.venue_id
+        join job_titles on job_titles.id = shifts.job_title_id
+        where shifts.id = notices.shift_id)`.as('shift'),
+    ])
+    .$castTo<Notice>();
+
+export async function pageOfNotices(
+  scope: MemberScope,
+  { unread, before }: { unread?: boolean; before?: string },
+): Promise<ResponseOf<'GET /notices'>> {
+  const memberId = scope.member.id;
+  let query = noticesWithNames(scope).where('memberId', '=', memberId);
+  if (unread) query = query.where('readAt', 'is', null);
+  if (before) {
+    const last = scope.db.selectFrom('notices').where((eb) => eb.and({ id: before, memberId }));
+    query = query.where('position', '<', last.select('position'));
+  }
+  const notices = await query
+    .orderBy('position', 'desc')
+    .limit(PAGE + 1)
+    .execute();
+  return { notices: notices.slice(0, PAGE), more: notices.length > PAGE };
+}
+
+export const countUnread = ({ db }: AgencyScope, accountId: string): Promise<{ count: number }> =>
+  db
+    .selectFrom('notices')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where(
+      'memberId',
+      '=',
+      db.selectFrom('members').select('id').where('accountId', '=', accountId),
+    )
+    .where('readAt', 'is', null)
+    .executeTakeFirstOrThrow();
