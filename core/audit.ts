@@ -15,6 +15,7 @@ export const AUDIT_ACTIONS = [
   'no_show_replaced',
   'venue_moved',
   'rate_changed',
+  'shift_rate_changed',
   'charge_rate_changed',
   'pay_rules_changed',
   'adjustment_added',
