@@ -13,8 +13,10 @@ export function toE164(text: string, country: string): string | undefined {
     const restored = [read(`0${text}`), read(`+${text}`)].find((phone) => phone?.isValid());
     if (restored) return restored.number;
   }
-  // New ranges come into use before the library knows them, so the right length is enough.
-  return asWritten?.isPossible() ? asWritten.number : undefined;
+  // New ranges come into use before the library knows them, so a mobile's length is enough.
+  return asWritten?.isPossible() && /^\d{9,10}$/.test(asWritten.nationalNumber)
+    ? asWritten.number
+    : undefined;
 }
 
 /** A stored number in groups of digits, as people read it. */

@@ -6,6 +6,10 @@ create index on members (agency_id, folded_name, id);
 create unique index members_payroll_number on members (agency_id, lower(payroll_number))
   where payroll_number <> '';
 
+-- The name, e-mail, phone and payroll number in the row that was imported for this person, by
+-- which that row is still recognised after they have changed their details.
+alter table members add column imported_as jsonb;
+
 create type consent_kind as enum ('location', 'notifications');
 
 -- Each time that consent was given or withdrawn. What holds now is on the member.

@@ -5,6 +5,7 @@ import {
   clockTime,
   date,
   done,
+  download,
   email,
   freeText,
   id,
@@ -147,6 +148,13 @@ export const peopleRoutes = {
       limit: z.coerce.number<number>().int().min(1).max(TEAM_PAGE.most).default(TEAM_PAGE.first),
     }),
     response: z.object({ members: z.array(teamMember), total: z.number() }),
+  },
+  'GET /members/export': {
+    summary: 'The team as an Excel file',
+    access: 'manage',
+    query: teamFilter,
+    response: download,
+    perMinute: 120,
   },
   'POST /members': {
     summary: 'Add a worker, who can be booked and paid before they ever sign in',

@@ -1,1 +1,25 @@
-export const personalData = {};
+export const personalData = {
+  team: 'Team',
+  name: 'Name',
+  email: 'E-mail',
+  phone: 'Phone',
+  skills: 'Skills',
+  languages: 'Languages',
+  town: 'Home town',
+  payrollNumber: 'Payroll number',
+  access: 'Access',
+  state: 'Status',
+  maxTravelKm: 'Travels up to (km)',
+  weeklyHoursCap: 'Most hours a week',
+  availability: 'Availability',
+  roles: {
+    manager: 'Manager',
+    coordinator: 'Coordinator',
+    worker: 'Worker',
+  },
+  states: {
+    active: 'Active',
+    inactive: 'Inactive',
+    leaving: 'Deletion requested',
+  },
+};

@@ -5,6 +5,7 @@ import { saveConsent } from '../privacy/consent';
 import { readPerson, teamPage } from './directory';
 import { addWorker, readProfile, saveDetails } from './profile';
 import { changeRole, deactivate, reactivate } from './standing';
+import { teamWorkbook } from './teamWorkbook';
 
 export const people: Feature = {
   routes: handle(peopleRoutes, {
@@ -21,6 +22,7 @@ export const people: Feature = {
         .execute();
     },
     'GET /members': (scope, { query }) => teamPage(scope, query),
+    'GET /members/export': (scope, { query }) => teamWorkbook(scope, query),
     'POST /members': (scope, { body }) => addWorker(scope, body),
     'GET /members/:memberId': (scope, { params }) => readPerson(scope, params.memberId),
     'PATCH /members/:memberId': (scope, { params, body }) =>

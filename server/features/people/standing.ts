@@ -1,7 +1,7 @@
 import { found, Refusal } from '@salver/core/api/refusal';
 import type { Role } from '@salver/core/rules/permissions';
 import { toIso } from '@salver/core/rules/time';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Members } from '../../platform/database/tables';
 import type { AgencyScope } from '../../platform/scope';
 import { recordAudit } from '../audit/record';
@@ -25,19 +25,6 @@ export async function lockStanding({ db }: AgencyScope, memberId: string): Promi
   return { ...member, lastManager: managers.length === 1 && managers[0] === member };
 }
 
-async function refuseWhileBooked({ db, now }: AgencyScope, member: Standing): Promise<void> {
-  const { count } = await db
-    .selectFrom('assignments')
-    .innerJoin('shifts', 'shifts.id', 'assignments.shiftId')
-    .select(sql<number>`count(*)`.as('count'))
-    .where('memberId', '=', member.id)
-    .where('state', 'in', ['accepted', 'offered'])
-    .where('assignments.endsAt', '>', toIso(now))
-    .where('shifts.cancelledAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  if (count > 0) throw new Refusal('still_on_shifts', { name: member.name, count });
-}
-
 export async function changeRole(scope: AgencyScope, memberId: string, role: Role): Promise<void> {
   const member = await lockStanding(scope, memberId);
   if (member.role === role) return;
@@ -46,7 +33,6 @@ export async function changeRole(scope: AgencyScope, memberId: string, role: Rol
   if (role === 'manager' && !(member.accountId && member.active)) {
     throw new Refusal('manager_must_sign_in', { name: member.name });
   }
-  if (member.role === 'worker') await refuseWhileBooked(scope, member);
 
   const needsOnboarding = role === 'worker' && member.homeLat === null;
   await scope.db

@@ -1,6 +1,6 @@
 import { invalidField, Refusal } from '@salver/core/api/refusal';
 import type { Skill } from '@salver/core/api/routes/skills';
-import { unique } from '@salver/core/collections';
+import { groupBy, unique } from '@salver/core/collections';
 import { MOST_SKILLS_PER_AGENCY } from '@salver/core/rules/profile';
 import { fold } from '@salver/core/search';
 import type { AgencyScope } from '../../platform/scope';
@@ -17,6 +17,13 @@ export async function skillsByKey({ db }: AgencyScope): Promise<Map<string, Skil
 const spelled = (names: readonly string[], skills: Map<string, Skill>): string[] =>
   unique(names.map((name) => skills.get(skillKey(name))?.name ?? name));
 
+/** The names that are not on the list, each once and as it is first spelled. */
+export function newSkills(names: readonly string[], skills: Map<string, Skill>): string[] {
+  return [...groupBy(names, skillKey)].flatMap(([key, spellings]) =>
+    skills.has(key) ? [] : spellings.slice(0, 1),
+  );
+}
+
 /** The names as the agency spells them, each once. Those that it lacks are added to its list. */
 export async function ensureSkills(
   scope: AgencyScope,
@@ -24,18 +31,14 @@ export async function ensureSkills(
 ): Promise<string[]> {
   if (names.length === 0) return [];
   const skills = await skillsByKey(scope);
-  const missing = new Map<string, { name: string }>();
-  for (const name of names) {
-    const key = skillKey(name);
-    if (!skills.has(key) && !missing.has(key)) missing.set(key, { name });
-  }
-  if (missing.size === 0) return spelled(names, skills);
-  if (skills.size + missing.size > MOST_SKILLS_PER_AGENCY) {
+  const missing = newSkills(names, skills);
+  if (missing.length === 0) return spelled(names, skills);
+  if (skills.size + missing.length > MOST_SKILLS_PER_AGENCY) {
     throw new Refusal('too_many_skills', { limit: MOST_SKILLS_PER_AGENCY });
   }
   await scope.db
     .insertInto('skills')
-    .values([...missing.values()])
+    .values(missing.map((name) => ({ name })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   scope.touch({ everyone: true });
