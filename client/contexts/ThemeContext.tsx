@@ -3,7 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperProvider } from 'react-native-paper';
-import { paperThemes } from '@/components/ui/theme/paper';
+import { usePaperTheme } from '@/components/ui/theme/paper';
 import { themes } from '@/components/ui/theme/tokens';
 import { ActiveThemeContext } from '@/components/ui/theme/useTheme';
 import { useStoredState } from '@/hooks/useStoredState';
@@ -22,6 +22,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const [choice, choose, choiceRead] = useStoredState<ThemeChoice>('theme', 'system');
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? system : choice;
+  const paperTheme = usePaperTheme(themes[scheme]);
 
   useEffect(() => showColorScheme(choice), [choice]);
   useEffect(() => void setBackgroundColorAsync(themes[scheme].colors.page), [scheme]);
@@ -31,7 +32,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ThemeChoiceContext value={state}>
       <ActiveThemeContext value={themes[scheme]}>
-        <PaperProvider theme={paperThemes[scheme]}>
+        <PaperProvider theme={paperTheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           {children}
         </PaperProvider>

@@ -1,5 +1,5 @@
 import type { ScreenName } from '@salver/core/screens';
-import { lazy, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import * as access from '../access/screens';
 import * as attendance from '../attendance/screens';
 import * as calendar from '../calendar/screens';
@@ -18,6 +18,7 @@ import * as reports from '../reports/screens';
 import * as shifts from '../shifts/screens';
 import * as status from '../status/screens';
 import * as timesheets from '../timesheets/screens';
+import { loadable } from './loadable';
 import type { ScreenDefinition, Screens } from './ScreenDefinition';
 
 interface Area {
@@ -61,6 +62,6 @@ export const registry: readonly RegisteredScreen[] = AREAS.flatMap(({ screens })
     useBadge: () => 0,
     ...definition,
     name: name as ScreenName,
-    Component: lazy(definition.load),
+    Component: loadable(definition.load),
   })),
 );

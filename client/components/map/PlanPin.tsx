@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { Circle, G, Text } from 'react-native-svg';
 import { useTheme, type Tone } from '@/components/ui';
 import { initialsOf } from '@/components/ui/Avatar';
+import { named } from './mapProps';
 
 interface PlanPinProps extends Offset {
   label: string;
@@ -25,7 +26,7 @@ export const PlanPin = memo(function PlanPin({
   const { colors, tones } = useTheme();
   const large = lettered || selected;
   return (
-    <G role="img" aria-label={label} transform={`translate(${x.toFixed(1)} ${y.toFixed(1)})`}>
+    <G {...named(label)} transform={`translate(${x.toFixed(1)} ${y.toFixed(1)})`}>
       {selected && <Circle r={21} fill={tones[tone].bright} fillOpacity={0.35} />}
       <Circle
         r={large ? 15 : 6}

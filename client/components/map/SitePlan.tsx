@@ -11,7 +11,7 @@ import { Platform, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { makeStyles, size as sizes, useTheme } from '@/components/ui';
 import { useText } from '@/hooks/useText';
-import { MOST_LETTERED_PINS, VENUE_PIN_PATH, type SurfaceProps } from './mapProps';
+import { MOST_LETTERED_PINS, named, VENUE_PIN_PATH, type SurfaceProps } from './mapProps';
 import { PlanLegend } from './PlanLegend';
 import { PlanPin } from './PlanPin';
 import { usePlanGestures } from './usePlanGestures';
@@ -90,7 +90,7 @@ export function SitePlan(props: SurfaceProps): ReactNode {
               />
             )}
             {venue && (
-              <G role="img" aria-label={venue.name || t('shell.map.pin')}>
+              <G {...named(venue.name || t('shell.map.pin'))}>
                 <Path
                   d={VENUE_PIN_PATH}
                   fill={colors.primary}
@@ -111,7 +111,7 @@ export function SitePlan(props: SurfaceProps): ReactNode {
               />
             ))}
             {ownPosition && (
-              <G role="img" aria-label={t('shell.map.you')}>
+              <G {...named(t('shell.map.you'))}>
                 <Circle
                   {...circleOf(ownPosition)}
                   r={9}

@@ -1,5 +1,6 @@
 import type { Point } from '@salver/core/rules/geo';
 import type { Area, Camera, Size } from '@salver/core/rules/mapProjection';
+import { Platform } from 'react-native';
 import type { Tone } from '@/components/ui';
 
 export interface MapPin extends Point {
@@ -49,3 +50,9 @@ export const MOST_LETTERED_PINS = 40;
 
 /** The venue's pin, with its point at the origin. */
 export const VENUE_PIN_PATH = 'M0 0C-4-8-14-15-14-26a14 14 0 1 1 28 0C14-15 4-8 0 0z';
+
+/** Names an SVG group for screen readers. On phones react-native-svg ignores `aria-label`. */
+export const named = (label: string): object =>
+  Platform.OS === 'web'
+    ? { role: 'img', 'aria-label': label }
+    : { accessible: true, accessibilityLabel: label };

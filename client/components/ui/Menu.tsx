@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { CountBadge } from './Badge';
+import { Divider } from './Divider';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Tap } from './Tap';
@@ -24,7 +24,7 @@ export function Menu({ title, children }: { title?: string; children: ReactNode 
       <View style={styles.group}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <Divider bold />}
+            {index > 0 && <Divider />}
             {row}
           </Fragment>
         ))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { space } from './theme/tokens';
 
@@ -8,6 +8,7 @@ interface StackProps extends ViewProps {
   justify?: FlexStyle['justifyContent'];
   /** Takes the room that is left in its parent. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({

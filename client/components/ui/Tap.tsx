@@ -49,7 +49,7 @@ export function Tap({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={() => void onPress?.()}
       {...(Platform.OS === 'web' && { onKeyDown })}
       {...rest}
       style={[style, disabled && styles.disabled]}

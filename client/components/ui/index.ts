@@ -1,10 +1,9 @@
-export { Divider } from 'react-native-paper';
-
 export { Avatar } from './Avatar';
 export { Badge, CountBadge, Dot } from './Badge';
 export { Banner } from './Banner';
 export { Button, DecisionPair, type ButtonAction } from './Button';
 export { Card } from './Card';
+export { Divider } from './Divider';
 export { EmptyState, Loading } from './EmptyState';
 export { Grid } from './Grid';
 export { Icon, IconTile, type IconName } from './Icon';

@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import type { View } from 'react-native';
+import { RevealContext } from '../page/Scroller';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 
@@ -10,6 +12,8 @@ export interface LabelProps {
   error?: string;
   /** Shares the width of a row. */
   grow?: boolean;
+  /** From `useFormField`: lets the form scroll to this control when it is the first in error. */
+  focusRef?: Ref<{ focus(): void }>;
 }
 
 interface LabelledProps extends LabelProps {
@@ -25,11 +29,15 @@ export function Labelled({
   hint,
   error,
   grow,
+  focusRef,
   noteId,
   children,
 }: LabelledProps): ReactNode {
+  const view = useRef<View>(null);
+  const reveal = use(RevealContext);
+  useImperativeHandle(focusRef, () => ({ focus: () => view.current && reveal?.(view.current) }));
   return (
-    <Stack gap={6} grow={grow}>
+    <Stack ref={view} gap={6} grow={grow}>
       {!hideLabel && (
         <Text variant="label" tone="soft">
           {label}

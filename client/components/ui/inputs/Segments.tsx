@@ -57,6 +57,7 @@ export function Segments<Value extends OptionValue>({
 
 const useStyles = makeStyles(({ colors }) => ({
   track: {
+    maxWidth: 520,
     flexDirection: 'row',
     padding: 2,
     borderRadius: radius.sheet,

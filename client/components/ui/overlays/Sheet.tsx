@@ -1,5 +1,5 @@
 import { use, useId, useLayoutEffect, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InViewContext } from '@/contexts/InViewContext';
 import { useObservable } from '@/hooks/useObservable';
@@ -7,6 +7,7 @@ import { useText } from '@/hooks/useText';
 import { IconButton } from '../IconButton';
 import { ButtonBar } from '../page/ButtonBar';
 import { NO_PAGE, PageContext } from '../page/PageContext';
+import { Scroller } from '../page/Scroller';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { radius, shadow, space } from '../theme/tokens';
@@ -92,9 +93,7 @@ function OpenSheet({
       {fill ? (
         <View style={styles.filled}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
       )}
       {footer ? (
         <View style={styles.footer}>

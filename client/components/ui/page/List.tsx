@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { use, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { Divider } from '../Divider';
 import { useColumns, type Columns } from '../Grid';
 import { Stack } from '../Stack';
 import { space } from '../theme/tokens';
@@ -54,7 +54,7 @@ export function List<Item>({
       getItemType={typeOf}
       renderItem={({ item, index }) => (
         <View style={{ flexGrow: 1, paddingHorizontal: inset, paddingBottom: gap }}>
-          {divided && index > 0 && <Divider bold />}
+          {divided && index > 0 && <Divider />}
           {renderItem(item, index)}
         </View>
       )}

@@ -1,6 +1,6 @@
 import type { Instant } from '@salver/core/rules/time';
 import { use, useCallback, useMemo, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Read } from '@/hooks/useRead';
 import { Button } from '../Button';
@@ -15,6 +15,7 @@ import { Header } from './Header';
 import { LeaveGuard } from './LeaveGuard';
 import { OfflineBanner } from './OfflineBanner';
 import { FrameContext, PageContext } from './PageContext';
+import { Scroller } from './Scroller';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const WIDTHS = { content: 1200, form: 640, narrow: 400, full: undefined };
@@ -129,8 +130,7 @@ export function Screen({
             {fill ? (
               <View style={[styles.fill, column]}>{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <Scroller
                 refreshControl={refreshControl}
                 contentContainerStyle={[
                   styles.content,
@@ -140,7 +140,7 @@ export function Screen({
                 ]}
               >
                 {children}
-              </ScrollView>
+              </Scroller>
             )}
           </PageContext>
           {floating && (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useText } from '@/hooks/useText';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { space } from '../theme/tokens';
 import { makeStyles } from '../theme/useTheme';
+import { Scroller } from './Scroller';
 
 interface SidePaneProps {
   title: string;
@@ -27,9 +27,7 @@ export function SidePane({ title, actions, onClose, children }: SidePaneProps): 
         {actions}
         <IconButton icon="x" variant="plain" label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
     </Stack>
   );
 }

@@ -1,16 +1,18 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-import { themes, type Theme } from './tokens';
+import { useMemo } from 'react';
+import { useTheme as useMergedTheme, type MD3Theme } from 'react-native-paper';
+import type { Theme } from './tokens';
 
-function paperTheme(base: MD3Theme, { colors, tones }: Theme): MD3Theme {
+function overridesOf({
+  dark,
+  colors,
+  tones,
+}: Theme): Parameters<typeof useMergedTheme<MD3Theme>>[0] {
   const { card } = colors;
   return {
-    ...base,
+    dark,
     colors: {
-      ...base.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
-      primaryContainer: colors.primary,
-      onPrimaryContainer: colors.onPrimary,
       background: colors.page,
       surface: card,
       surfaceVariant: colors.well,
@@ -20,20 +22,12 @@ function paperTheme(base: MD3Theme, { colors, tones }: Theme): MD3Theme {
       outlineVariant: colors.hairline,
       error: tones.red.ink,
       // Material tints a surface as it rises. Ours stay the colour of a card.
-      elevation: {
-        level0: 'transparent',
-        level1: card,
-        level2: card,
-        level3: card,
-        level4: card,
-        level5: card,
-      },
+      elevation: { level1: card, level2: card, level3: card, level4: card, level5: card },
     },
-    fonts: { ...base.fonts, default: { ...base.fonts.default, fontFamily: 'System' } },
+    fonts: { default: { fontFamily: 'System' } },
   };
 }
 
-export const paperThemes = {
-  light: paperTheme(MD3LightTheme, themes.light),
-  dark: paperTheme(MD3DarkTheme, themes.dark),
-};
+/** Paper's theme in our colours. Importing its base themes by name would bundle all of Paper. */
+export const usePaperTheme = (theme: Theme): MD3Theme =>
+  useMergedTheme(useMemo(() => overridesOf(theme), [theme]));
