@@ -5,6 +5,7 @@ import { connectDatabase } from './platform/database/connect';
 import { migrate } from './platform/database/migrate';
 import { createHttp } from './platform/http/createHttp';
 import type { LogStream } from './platform/http/logging';
+import { buildOpenApiDocument } from './platform/http/openApi';
 import { serveRoutes } from './platform/http/routes';
 import { serveWebApp } from './platform/http/webApp';
 import { createTimedWork } from './platform/jobs/timedWork';
@@ -57,6 +58,11 @@ export async function createServer({
     stopping: stop.signal,
   });
   await serveRoutes(app, runtime, routes);
+  let apiDocument: object | undefined;
+  app.get(
+    '/openapi.json',
+    () => (apiDocument ??= buildOpenApiDocument(routes, settings.publicUrl)),
+  );
   if (webRoot) await serveWebApp(app, webRoot);
   const closeSockets = serveSockets(app.server, runtime);
   const timedWork = createTimedWork(runtime);
