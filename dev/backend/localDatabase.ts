@@ -38,10 +38,12 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
-/** An empty database beside the development one, for a test or a benchmark. */
-export async function createScratchDatabase(): Promise<ScratchDatabase> {
+/** Creates an empty database for a test or benchmark, on the cluster that `clusterUrl` points to. */
+export async function createScratchDatabase(
+  clusterUrl: string = developmentDatabaseUrl(),
+): Promise<ScratchDatabase> {
   const name = `salver_scratch_${randomBytes(6).toString('hex')}`;
-  const url = siblingUrl(developmentDatabaseUrl(), name);
+  const url = siblingUrl(clusterUrl, name);
   await administer(url, `create database ${name} template template0 encoding 'UTF8'`);
   return { url, drop: () => administer(url, `drop database ${name} with (force)`) };
 }

@@ -1,14 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { problemText } from '@salver/core/api/refusalText';
 import { voiceFor } from '@salver/core/locales/voice';
-import { startStage } from '../support/stage';
+import { startTestEnv } from '../support/testEnv';
 
 /** The import preview of a staff file in an Italian agency, with the suggested columns. */
 export async function replay(file) {
   const body = await readFile(file);
-  const stage = await startStage();
+  const env = await startTestEnv();
   try {
-    const { manager } = await stage.agency();
+    const { manager } = await env.createAgency();
     const { people, problems } = await manager.call('POST /staff-import/preview', { body });
     return {
       people: people.map(({ name, email, phone, skills, languages }) => ({
@@ -24,6 +24,6 @@ export async function replay(file) {
       })),
     };
   } finally {
-    await stage.stop();
+    await env.stop();
   }
 }

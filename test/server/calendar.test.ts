@@ -1,20 +1,20 @@
 import { unpackShifts } from '@salver/core/rules/calendar';
 import { expect, test } from 'vitest';
-import { withStage } from '../support/withStage';
+import { setUpTestEnv } from '../support/setUpTestEnv';
 import { schedulingAgency } from './scheduling';
 
-const stage = await withStage();
+const env = await setUpTestEnv();
 const MAY = { from: '2027-05-01', to: '2027-05-31' };
 const calendarOf = async (person, query = MAY) =>
   unpackShifts(await person.call('GET /calendar', { query }));
 
 test('an organiser sees every shift of the range in time order, with its coverage', async () => {
-  const { agency, manager, create, fixed } = await schedulingAgency(stage);
+  const { agency, manager, create, fixed } = await schedulingAgency(env);
   const { shifts } = await create([fixed({ date: '2027-05-31', start: '23:30', end: '04:00' })]);
   await create([fixed({ date: '2027-05-01', start: '00:30' })], { name: 'Rave', draft: true });
   await create([fixed({ date: '2027-04-30', end: '03:00' }), fixed({ date: '2027-06-19' })]);
-  await agency.book(shifts[0], await agency.worker());
-  await agency.offer(shifts[0], await agency.worker());
+  await agency.createBooking(shifts[0], await agency.createWorker());
+  await agency.createOffer(shifts[0], await agency.createWorker());
 
   expect(await calendarOf(manager)).toMatchObject([
     { date: '2027-05-01', eventName: 'Rave', draft: true, accepted: 0 },
@@ -26,18 +26,18 @@ test('an organiser sees every shift of the range in time order, with its coverag
 });
 
 test('a worker sees their shifts, their live offers and open shifts, and nothing else', async () => {
-  const agency = await stage.agency();
-  const worker = await agency.worker();
-  const on = (day, record) => agency.shift({ date: `2027-05-${day}`, ...record });
-  await agency.book(await on(10), worker);
-  await agency.offer(await on(11, { openToAll: true }), worker);
+  const agency = await env.createAgency();
+  const worker = await agency.createWorker();
+  const on = (day, record) => agency.createShift({ date: `2027-05-${day}`, ...record });
+  await agency.createBooking(await on(10), worker);
+  await agency.createOffer(await on(11, { openToAll: true }), worker);
   await on(12, { openToAll: true });
-  await agency.offer(await on(13), worker, { expiresAt: '2027-05-03T05:00:00Z' });
-  await agency.book(await on(14), worker, { state: 'declined' });
-  await agency.book(await on(15), await agency.worker());
+  await agency.createOffer(await on(13), worker, { expiresAt: '2027-05-03T05:00:00Z' });
+  await agency.createBooking(await on(14), worker, { state: 'declined' });
+  await agency.createBooking(await on(15), await agency.createWorker());
   await on(16, { openToAll: true, requiredSkills: ['Sommelier'] });
-  await on(17, { openToAll: true, eventId: (await agency.event({ status: 'draft' })).id });
-  await agency.shift({ date: '2027-06-02' });
+  await on(17, { openToAll: true, eventId: (await agency.createEvent({ status: 'draft' })).id });
+  await agency.createShift({ date: '2027-06-02' });
 
   expect(await calendarOf(worker)).toMatchObject([
     { date: '2027-05-10', mine: 'accepted' },
@@ -48,7 +48,7 @@ test('a worker sees their shifts, their live offers and open shifts, and nothing
 });
 
 test('a month of 1,500 shifts is small enough for the offline cache', async () => {
-  const { manager, create, weekly } = await schedulingAgency(stage);
+  const { manager, create, weekly } = await schedulingAgency(env);
   const daily = weekly({ weekdays: [0, 1, 2, 3, 4, 5, 6], from: MAY.from });
   await create(Array(50).fill(daily));
   const page = await manager.call('GET /calendar', { query: MAY });
@@ -57,7 +57,7 @@ test('a month of 1,500 shifts is small enough for the offline cache', async () =
 });
 
 test('a range that is reversed or too long is refused', async () => {
-  const { manager } = await stage.agency();
+  const { manager } = await env.createAgency();
   await expect(calendarOf(manager, { ...MAY, to: '2027-04-01' })).rejects.toMatchObject({
     fields: { to: { key: 'ends_before_start' } },
   });
@@ -67,10 +67,10 @@ test('a range that is reversed or too long is refused', async () => {
 });
 
 test("a new agency's first steps are ticked off as they are done", async () => {
-  const agency = await stage.agency();
+  const agency = await env.createAgency();
   const steps = () => agency.manager.call('GET /calendar/first-steps');
   expect(await steps()).toEqual({ jobTitles: false, team: false, event: false });
-  await agency.shift();
-  await agency.worker();
+  await agency.createShift();
+  await agency.createWorker();
   expect(await steps()).toEqual({ jobTitles: true, team: true, event: true });
 });

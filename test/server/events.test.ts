@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
-import { withStage } from '../support/withStage';
+import { setUpTestEnv } from '../support/setUpTestEnv';
 import { schedulingAgency } from './scheduling';
 
-const stage = await withStage();
+const env = await setUpTestEnv();
 const problem = (path, key) => ({ fields: { [path]: { key } } });
 
 test('saving an event makes its fixed, recurring and custom shifts, and stretches its dates', async () => {
-  const { create, read, fixed, weekly, waiter } = await schedulingAgency(stage);
+  const { create, read, fixed, weekly, waiter } = await schedulingAgency(env);
   const days = [
     { date: '2027-05-08', start: '09:30', end: '13:00', headcount: 4 },
     { date: '2027-05-09', start: '22:00', end: '02:00', headcount: 6 },
@@ -32,14 +32,14 @@ test('saving an event makes its fixed, recurring and custom shifts, and stretche
 });
 
 test("shifts are entered on the venue's clock, not the agency's", async () => {
-  const { agency, create, fixed } = await schedulingAgency(stage);
-  const venue = await agency.venue({ timeZone: 'America/New_York' });
+  const { agency, create, fixed } = await schedulingAgency(env);
+  const venue = await agency.createVenue({ timeZone: 'America/New_York' });
   const { shifts } = await create([fixed({ start: '21:00' })], { venueId: venue.id });
   expect(shifts).toMatchObject([{ date: '2027-05-07', startsAt: '2027-05-08T01:00:00.000Z' }]);
 });
 
 test('skills take the spelling that the agency has, and new ones join its list', async () => {
-  const { agency, manager, create, fixed } = await schedulingAgency(stage);
+  const { agency, manager, create, fixed } = await schedulingAgency(env);
   await agency.insert('skills', { name: 'Bartender' });
   const { shifts } = await create([
     fixed({ requiredSkills: ['bartender', 'BARTENDER'], optionalSkills: ['Wine'] }),
@@ -49,8 +49,11 @@ test('skills take the spelling that the agency has, and new ones join its list',
 });
 
 test('a bad shift is refused at its field, and nothing is saved', async () => {
-  const { agency, manager, create, fixed, weekly } = await schedulingAgency(stage);
-  const archived = await agency.jobTitle({ name: 'Usher', archivedAt: '2027-01-01T00:00:00Z' });
+  const { agency, manager, create, fixed, weekly } = await schedulingAgency(env);
+  const archived = await agency.createJobTitle({
+    name: 'Usher',
+    archivedAt: '2027-01-01T00:00:00Z',
+  });
   await expect(create([fixed(), fixed({ end: '18:00' })])).rejects.toMatchObject(
     problem('shifts.1.end', 'shift_without_length'),
   );
@@ -69,8 +72,8 @@ test('a bad shift is refused at its field, and nothing is saved', async () => {
 });
 
 test("only a manager sets or sees a shift's own rate, and a coordinator's work keeps it", async () => {
-  const { agency, create, edit, fixed, shiftsOf } = await schedulingAgency(stage);
-  const coordinator = await agency.coordinator();
+  const { agency, create, edit, fixed, shiftsOf } = await schedulingAgency(env);
+  const coordinator = await agency.createCoordinator();
   const priced = fixed({ hourlyRate: '21.50' });
   await expect(create([priced], {}, coordinator)).rejects.toMatchObject({ key: 'forbidden' });
 
@@ -92,14 +95,14 @@ test("only a manager sets or sees a shift's own rate, and a coordinator's work k
 
 test('a copy keeps local times and the briefing, and leaves people and cancelled shifts behind', async () => {
   const { agency, manager, create, cancel, fixed, weekly, read, shiftsOf } =
-    await schedulingAgency(stage);
+    await schedulingAgency(env);
   const event = await create(
     [fixed(), fixed({ date: '2027-05-08' }), weekly({ from: '2027-05-10', until: '2027-05-16' })],
     { dressCode: 'Black tie' },
   );
-  await agency.book(event.shifts[0], await agency.worker());
+  await agency.createBooking(event.shifts[0], await agency.createWorker());
   await cancel(event.shifts[1]);
-  stage.clock.set('2027-10-01T08:00:00Z');
+  env.clock.set('2027-10-01T08:00:00Z');
 
   const copy = await manager.call('POST /events/:eventId/copy', {
     params: event.params,
@@ -119,7 +122,7 @@ test('a copy keeps local times and the briefing, and leaves people and cancelled
 });
 
 test('a draft can be deleted with its series, and a published event cannot', async () => {
-  const { manager, create, read, weekly } = await schedulingAgency(stage);
+  const { manager, create, read, weekly } = await schedulingAgency(env);
   const [draft, published] = [await create([weekly()], { draft: true }), await create([weekly()])];
   await manager.call('DELETE /events/:eventId', { params: draft.params });
   await expect(read(draft)).rejects.toMatchObject({ key: 'not_found' });
@@ -130,25 +133,25 @@ test('a draft can be deleted with its series, and a published event cannot', asy
 
 test('closing an event cancels what has not started, ends its series and stops edits', async () => {
   const { agency, manager, create, update, weekly, liveDates, noticesOf } =
-    await schedulingAgency(stage);
-  const worker = await agency.worker();
+    await schedulingAgency(env);
+  const worker = await agency.createWorker();
   const event = await create([weekly({ until: '2028-12-31' })]);
-  await agency.book(event.shifts[5], worker);
+  await agency.createBooking(event.shifts[5], worker);
   const setStatus = (status) =>
     manager.call('PUT /events/:eventId/status', { params: event.params, body: { status } });
 
-  stage.clock.set('2027-05-05T17:00:00Z');
+  env.clock.set('2027-05-05T17:00:00Z');
   await setStatus('closed');
   expect(await noticesOf(worker)).toEqual(['shift_cancelled']);
   await expect(update(event, {})).rejects.toMatchObject({ key: 'event_is_closed' });
 
   await setStatus('published');
-  await stage.travelTo('2027-07-01T08:00:00Z');
+  await env.advanceClockTo('2027-07-01T08:00:00Z');
   expect(await liveDates(event)).toEqual(['05-03', '05-05']);
 });
 
 test('new dates that would leave a shift out are refused at the date', async () => {
-  const { create, update, fixed } = await schedulingAgency(stage);
+  const { create, update, fixed } = await schedulingAgency(env);
   const event = await create([fixed(), fixed({ date: '2027-05-09' })]);
   await expect(update(event, { endDate: '2027-05-08' })).rejects.toMatchObject(
     problem('endDate', 'leaves_shift_out'),
@@ -156,10 +159,10 @@ test('new dates that would leave a shift out are refused at the date', async () 
 });
 
 test('postponing an event by a day takes its shifts and its crew along', async () => {
-  const { agency, create, update, fixed, liveDates, noticesOf } = await schedulingAgency(stage);
-  const worker = await agency.worker();
+  const { agency, create, update, fixed, liveDates, noticesOf } = await schedulingAgency(env);
+  const worker = await agency.createWorker();
   const event = await create([fixed(), fixed({ date: '2027-05-08' })]);
-  for (const shift of event.shifts) await agency.book(shift, worker);
+  for (const shift of event.shifts) await agency.createBooking(shift, worker);
 
   await update(event, { startDate: '2027-05-08', endDate: '2027-05-09', moveShifts: true });
   expect(await liveDates(event)).toEqual(['05-08', '05-09']);
@@ -169,24 +172,24 @@ test('postponing an event by a day takes its shifts and its crew along', async (
 });
 
 test('a new venue tells everyone booked and keeps clock times, while a new name tells nobody', async () => {
-  const { agency, create, update, fixed, shiftsOf, noticesOf } = await schedulingAgency(stage);
-  const worker = await agency.worker();
+  const { agency, create, update, fixed, shiftsOf, noticesOf } = await schedulingAgency(env);
+  const worker = await agency.createWorker();
   const event = await create([fixed()]);
-  await agency.book(event.shifts[0], worker);
+  await agency.createBooking(event.shifts[0], worker);
   await update(event, { name: 'Spring Ball' });
   expect(await noticesOf(worker)).toEqual([]);
 
-  const lisbon = await agency.venue({ timeZone: 'Europe/Lisbon' });
+  const lisbon = await agency.createVenue({ timeZone: 'Europe/Lisbon' });
   await update(event, { venueId: lisbon.id });
   expect(await shiftsOf(event)).toMatchObject([{ startsAt: '2027-05-07T17:00:00.000Z' }]);
   expect(await noticesOf(worker)).toEqual(['shift_changed']);
 });
 
 test('the list puts what is coming first, and its search forgives accents and a typo', async () => {
-  const { agency, manager } = await schedulingAgency(stage);
-  await agency.event({ name: 'Easter brunch', startDate: '2027-03-28' });
-  await agency.event({ name: 'Muñoz wedding', startDate: '2027-06-12' });
-  await agency.event({ name: 'Trade fair', startDate: '2027-05-20', status: 'draft' });
+  const { agency, manager } = await schedulingAgency(env);
+  await agency.createEvent({ name: 'Easter brunch', startDate: '2027-03-28' });
+  await agency.createEvent({ name: 'Muñoz wedding', startDate: '2027-06-12' });
+  await agency.createEvent({ name: 'Trade fair', startDate: '2027-05-20', status: 'draft' });
   const names = async (query) =>
     (await manager.call('GET /events', { query })).events.map(({ name }) => name);
 

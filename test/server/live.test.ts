@@ -4,11 +4,11 @@ import { agencyTransaction } from '@salver/server/platform/database/transaction'
 import { describe, expect, test } from 'vitest';
 import { FAR_AWAY, VENUE } from '../support/agency';
 import { bookedWorker, FAR_FIX, punching, rome } from '../support/punching';
-import { withStage } from '../support/withStage';
+import { setUpTestEnv } from '../support/setUpTestEnv';
 
-const stage = await withStage();
-const { checkIn, checkOut, rollCall, ping, pingTimes, rowOf } = punching(stage);
-const at = (time, date) => stage.clock.set(rome(time, date));
+const env = await setUpTestEnv();
+const { checkIn, checkOut, rollCall, ping, pingTimes, rowOf } = punching(env);
+const at = (time, date) => env.clock.set(rome(time, date));
 
 async function crewOn(agency, date = '2027-05-07') {
   const { events } = await agency.manager.call('GET /live', { query: { date } });
@@ -16,7 +16,7 @@ async function crewOn(agency, date = '2027-05-07') {
 }
 
 async function checkedIn(options) {
-  const booked = await bookedWorker(stage, options);
+  const booked = await bookedWorker(env, options);
   at('18:00');
   await checkIn(booked.worker, booked.assignment);
   return booked;
@@ -27,7 +27,7 @@ describe('pings', () => {
     const { agency, worker, assignment } = await checkedIn();
     expect((await crewOn(agency))[0].position).toMatchObject({ ...VENUE, at: rome('18:00') });
 
-    const socket = await agency.manager.socket();
+    const socket = await agency.manager.connectSocket();
     const moved = once(socket, 'attendance.update');
     at('18:04');
     await ping(worker, assignment, [rome('18:04'), rome('18:02')], FAR_FIX);
@@ -79,13 +79,13 @@ describe('pings', () => {
     for (const { worker, assignment } of both) {
       await ping(worker, assignment, [rome('18:00'), rome('19:00')]);
     }
-    await stage.travelTo(rome('18:30', '2027-06-06'));
+    await env.advanceClockTo(rome('18:30', '2027-06-06'));
     for (const { assignment } of both) expect(await pingTimes(assignment)).toEqual([rome('19:00')]);
   });
 });
 
 test('a night shift is still on the live map after midnight', async () => {
-  const { agency } = await bookedWorker(stage, { shift: { start: '21:00', end: '03:00' } });
+  const { agency } = await bookedWorker(env, { shift: { start: '21:00', end: '03:00' } });
   const sizes = [];
   for (const day of ['06', '07', '08', '09']) {
     sizes.push((await crewOn(agency, `2027-05-${day}`)).length);
@@ -94,8 +94,8 @@ test('a night shift is still on the live map after midnight', async () => {
 });
 
 test('a radius override needs a reason, reaches the worker, and can be taken back', async () => {
-  const { agency, worker, assignment } = await bookedWorker(stage);
-  const coordinator = await agency.coordinator();
+  const { agency, worker, assignment } = await bookedWorker(env);
+  const coordinator = await agency.createCoordinator();
   const params = { assignmentId: assignment.id };
   const override = (reason) =>
     coordinator.call('PUT /assignments/:assignmentId/radius-override', {
@@ -118,19 +118,19 @@ test('a radius override needs a reason, reaches the worker, and can be taken bac
 test('organisers get one alert for a shift when the grace passes with people missing', async () => {
   const [short, complete] = [await checkedIn({ shift: { headcount: 3 } }), await checkedIn()];
   for (const name of ['Ada', 'Bea']) {
-    await short.agency.book(short.shift, await short.agency.worker({ name }));
+    await short.agency.createBooking(short.shift, await short.agency.createWorker({ name }));
   }
   const alertsOf = ({ agency }) =>
-    stage.db
+    env.db
       .selectFrom('notices')
       .select(['kind', 'shiftId', 'facts'])
       .where('memberId', '=', agency.manager.id)
       .execute();
 
-  await stage.travelTo(rome('18:10:00'));
+  await env.advanceClockTo(rome('18:10:00'));
   expect(await alertsOf(short)).toEqual([]);
-  await stage.travelTo(rome('18:10:01'));
-  await stage.travelTo(rome('18:30'));
+  await env.advanceClockTo(rome('18:10:01'));
+  await env.advanceClockTo(rome('18:30'));
   expect(await alertsOf(short)).toEqual([
     { kind: 'people_missing', shiftId: short.shift.id, facts: { count: 2 } },
   ]);
@@ -138,10 +138,10 @@ test('organisers get one alert for a shift when the grace passes with people mis
 });
 
 test('a worker is Absent once the shift has ended, until their check-in syncs', async () => {
-  const { agency, worker, assignment } = await bookedWorker(stage);
+  const { agency, worker, assignment } = await bookedWorker(env);
   const counted = () =>
-    agencyTransaction(stage.db, agency.id, async (db) => {
-      const scope = { db, agency, now: stage.clock.now() };
+    agencyTransaction(env.db, agency.id, async (db) => {
+      const scope = { db, agency, now: env.clock.now() };
       return (await presenceCounts(scope, { memberId: worker.id })).by.get('2027-05-07');
     });
   at('23:00:00');
@@ -153,14 +153,14 @@ test('a worker is Absent once the shift has ended, until their check-in syncs', 
 });
 
 test('duties hold every booked shift with its venue and briefing, and no offer', async () => {
-  const agency = await stage.agency();
-  const worker = await agency.worker();
-  const event = await agency.event({ dressCode: 'Black tie', endDate: '2027-10-01' });
-  const on = (date) => agency.shift({ date, eventId: event.id });
-  await agency.book(await on('2027-10-01'), worker);
-  await agency.book(await on('2027-05-07'), worker);
-  await agency.offer(await on('2027-05-08'), worker);
-  await agency.book(await on('2027-05-09'), await agency.worker());
+  const agency = await env.createAgency();
+  const worker = await agency.createWorker();
+  const event = await agency.createEvent({ dressCode: 'Black tie', endDate: '2027-10-01' });
+  const on = (date) => agency.createShift({ date, eventId: event.id });
+  await agency.createBooking(await on('2027-10-01'), worker);
+  await agency.createBooking(await on('2027-05-07'), worker);
+  await agency.createOffer(await on('2027-05-08'), worker);
+  await agency.createBooking(await on('2027-05-09'), await agency.createWorker());
 
   const { duties, events } = await worker.call('GET /duties');
   expect(duties.map(({ shift }) => shift.date)).toEqual(['2027-05-07', '2027-10-01']);

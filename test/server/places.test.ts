@@ -6,10 +6,10 @@ import { openAddressFile } from '@salver/server/features/places/addressFile';
 import { loadAddresses } from '@salver/server/features/places/loadAddresses';
 import { findTown } from '@salver/server/features/places/towns';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { withStage } from '../support/withStage';
+import { setUpTestEnv } from '../support/setUpTestEnv';
 
-const stage = await withStage();
-const { manager } = await stage.agency();
+const env = await setUpTestEnv();
+const { manager } = await env.createAgency();
 const search = async (text) => (await manager.call('GET /places', { query: { text } })).places;
 
 describe('towns', () => {
@@ -53,7 +53,7 @@ describe('street addresses', async () => {
   afterAll(() => rm(folder, { recursive: true }));
   async function load(name, content) {
     await writeFile(join(folder, name), content);
-    return loadAddresses(stage.db, (await openAddressFile(join(folder, name))).addresses);
+    return loadAddresses(env.db, (await openAddressFile(join(folder, name))).addresses);
   }
   const csv = [
     '\ufeffLON,LAT,NUMBER,STREET,UNIT,CITY,DISTRICT,REGION,POSTCODE,ID,HASH',
@@ -103,7 +103,7 @@ describe('street addresses', async () => {
   });
 
   test('loading a file again adds nothing, and moves what has moved', async () => {
-    const stored = () => stage.db.selectFrom('addresses').select('lat').execute();
+    const stored = () => env.db.selectFrom('addresses').select('lat').execute();
     const before = await stored();
     await load('again.csv', csv.replace('45.4500', '45.4501'));
     expect(await stored()).toHaveLength(before.length);

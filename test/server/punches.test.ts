@@ -1,14 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { AT_VENUE, bookedWorker, FAR_FIX, punching, rome } from '../support/punching';
-import { withStage } from '../support/withStage';
+import { setUpTestEnv } from '../support/setUpTestEnv';
 
-const stage = await withStage();
-const { checkIn, checkOut, rollCall, rowOf } = punching(stage);
-const at = (time, date) => stage.clock.set(rome(time, date));
+const env = await setUpTestEnv();
+const { checkIn, checkOut, rollCall, rowOf } = punching(env);
+const at = (time, date) => env.clock.set(rome(time, date));
 const change = (table, id, values) =>
-  stage.db.updateTable(table).set(values).where('id', '=', id).execute();
+  env.db.updateTable(table).set(values).where('id', '=', id).execute();
 const noticesOf = (member) =>
-  stage.db.selectFrom('notices').selectAll().where('memberId', '=', member.id).execute();
+  env.db.selectFrom('notices').selectAll().where('memberId', '=', member.id).execute();
 
 describe('checking in', () => {
   test.each([
@@ -17,7 +17,7 @@ describe('checking in', () => {
     ['18:10:01', true],
     ['23:00:00', true],
   ])('at %s is allowed, and Late is %s', async (time, late) => {
-    const { worker, assignment } = await bookedWorker(stage);
+    const { worker, assignment } = await bookedWorker(env);
     at(time);
     await checkIn(worker, assignment);
     expect(await rowOf(assignment)).toMatchObject({
@@ -35,33 +35,38 @@ describe('checking in', () => {
     ['23:00:01', AT_VENUE, /has ended/],
     ['18:00:00', FAR_FIX, /You are 500\sm from the venue. Check in within 200\sm/],
   ])('at %s is refused with the reason, and leaves nothing', async (time, fix, reason) => {
-    const { worker, assignment } = await bookedWorker(stage);
+    const { worker, assignment } = await bookedWorker(env);
     at(time);
     await expect(checkIn(worker, assignment, { fix })).rejects.toThrow(reason);
     expect(await rowOf(assignment)).toBeUndefined();
   });
 
   test('a venue’s own radius outranks the agency’s', async () => {
-    const agency = await stage.agency();
-    const event = await agency.event({ venueId: (await agency.venue({ radiusM: 500 })).id });
-    const worker = await agency.worker();
-    const assignment = await agency.book(await agency.shift({ eventId: event.id }), worker);
+    const agency = await env.createAgency();
+    const event = await agency.createEvent({
+      venueId: (await agency.createVenue({ radiusM: 500 })).id,
+    });
+    const worker = await agency.createWorker();
+    const assignment = await agency.createBooking(
+      await agency.createShift({ eventId: event.id }),
+      worker,
+    );
     at('18:00');
     await checkIn(worker, assignment, { fix: FAR_FIX });
     expect(await rowOf(assignment)).toMatchObject({ flags: [], claim: null });
   });
 
   test('a fix too coarse to tell inside from outside counts as no location', async () => {
-    const { worker, assignment } = await bookedWorker(stage);
+    const { worker, assignment } = await bookedWorker(env);
     at('18:00');
     await checkIn(worker, assignment, { fix: { ...FAR_FIX, accuracyM: 2000 } });
     expect(await rowOf(assignment)).toMatchObject({ flags: ['no_location'], checkInLat: null });
   });
 
   test('copies that arrive together through two servers make one row', async () => {
-    const { worker, assignment } = await bookedWorker(stage);
-    const other = await stage.addServer();
-    const callers = [worker, worker.through(other)];
+    const { worker, assignment } = await bookedWorker(env);
+    const other = await env.addServer();
+    const callers = [worker, worker.withServer(other)];
     for (const [time, punch] of [
       ['18:04', checkIn],
       ['23:02', checkOut],
@@ -82,9 +87,9 @@ describe('checking in', () => {
   });
 
   test('a colleague’s assignment does not exist', async () => {
-    const { agency, assignment } = await bookedWorker(stage);
+    const { agency, assignment } = await bookedWorker(env);
     at('18:00');
-    await expect(checkIn(await agency.worker(), assignment)).rejects.toMatchObject({
+    await expect(checkIn(await agency.createWorker(), assignment)).rejects.toMatchObject({
       key: 'not_found',
     });
   });
@@ -92,8 +97,8 @@ describe('checking in', () => {
 
 describe('one open attendance for a worker', () => {
   async function twoShifts() {
-    const first = await bookedWorker(stage, { shift: { start: '12:00', end: '18:00' } });
-    const next = await first.agency.book(await first.agency.shift(), first.worker);
+    const first = await bookedWorker(env, { shift: { start: '12:00', end: '18:00' } });
+    const next = await first.agency.createBooking(await first.agency.createShift(), first.worker);
     return { worker: first.worker, first: first.assignment, next };
   }
 
@@ -132,8 +137,8 @@ describe('one open attendance for a worker', () => {
 
 describe('punches that were recorded offline', () => {
   test('keep the device’s time a week later, and their age is no skew', async () => {
-    const { worker, assignment } = await bookedWorker(stage);
-    await stage.travelTo(rome('09:00', '2027-05-14'));
+    const { worker, assignment } = await bookedWorker(env);
+    await env.advanceClockTo(rome('09:00', '2027-05-14'));
     const lastServerTime = rome('08:00');
     await checkIn(worker, assignment, { at: rome('17:58'), lastServerTime, offline: true });
     await checkOut(worker, assignment, { at: rome('23:01'), lastServerTime, offline: true });
@@ -147,14 +152,14 @@ describe('punches that were recorded offline', () => {
   });
 
   test('are flagged when the device’s clock was put back behind the server’s', async () => {
-    const { worker, assignment } = await bookedWorker(stage);
+    const { worker, assignment } = await bookedWorker(env);
     at('19:00');
     await checkIn(worker, assignment, { at: rome('18:00'), lastServerTime: rome('18:40') });
     expect(await rowOf(assignment)).toMatchObject({ flags: ['clock_skew'], offlineRecorded: true });
   });
 
   test('become a claim when the shift was cancelled meanwhile', async () => {
-    const { agency, worker, shift, assignment } = await bookedWorker(stage);
+    const { agency, worker, shift, assignment } = await bookedWorker(env);
     await change('shifts', shift.id, { cancelledAt: rome('17:00') });
     at('18:00');
     await expect(checkIn(worker, assignment)).rejects.toMatchObject({ key: 'check_in_cancelled' });
@@ -173,7 +178,7 @@ describe('punches that were recorded offline', () => {
   });
 
   test('still sync after a deactivation, unless they were made after it', async () => {
-    const { worker, assignment } = await bookedWorker(stage);
+    const { worker, assignment } = await bookedWorker(env);
     await change('members', worker.id, { deactivatedAt: rome('19:00') });
     at('21:00');
     await expect(checkIn(worker, assignment, { at: rome('19:01') })).rejects.toMatchObject({
@@ -186,7 +191,7 @@ describe('punches that were recorded offline', () => {
 
 describe('a claim', () => {
   test('keeps where the worker stood, and does not get round the window', async () => {
-    const { worker, assignment } = await bookedWorker(stage);
+    const { worker, assignment } = await bookedWorker(env);
     const claim = { fix: FAR_FIX, claim: true };
     at('16:00');
     await expect(checkIn(worker, assignment, claim)).rejects.toMatchObject({ key: 'too_early' });
@@ -200,7 +205,7 @@ describe('a claim', () => {
   });
 
   test('gives way to a proper check-in, and its time stays on the row for review', async () => {
-    const { worker, assignment } = await bookedWorker(stage);
+    const { worker, assignment } = await bookedWorker(env);
     at('18:00');
     await checkIn(worker, assignment, { fix: FAR_FIX, claim: true });
     at('18:20');
@@ -216,7 +221,7 @@ describe('a claim', () => {
 
 describe('a missing check-out', () => {
   async function leftOpen() {
-    const booked = await bookedWorker(stage);
+    const booked = await bookedWorker(env);
     at('18:00');
     await checkIn(booked.worker, booked.assignment);
     return booked;
@@ -224,16 +229,16 @@ describe('a missing check-out', () => {
 
   test('brings one reminder', async () => {
     const { worker } = await leftOpen();
-    await stage.travelTo(rome('23:14'));
+    await env.advanceClockTo(rome('23:14'));
     expect(await noticesOf(worker)).toEqual([]);
-    await stage.travelTo(rome('23:15'));
-    await stage.travelTo(rome('23:45'));
+    await env.advanceClockTo(rome('23:15'));
+    await env.advanceClockTo(rome('23:45'));
     expect(await noticesOf(worker)).toMatchObject([{ kind: 'check_out_reminder' }]);
   });
 
   test('is written as the end plus 2 hours in every agency, however late the job runs', async () => {
     const both = [await leftOpen(), await leftOpen()];
-    await stage.travelTo(rome('09:00', '2027-05-10'));
+    await env.advanceClockTo(rome('09:00', '2027-05-10'));
     for (const { worker, assignment } of both) {
       expect(await rowOf(assignment)).toMatchObject({
         status: 'closed',
@@ -247,7 +252,7 @@ describe('a missing check-out', () => {
 
   test('that arrives late replaces the automatic time, still for review', async () => {
     const { worker, assignment } = await leftOpen();
-    await stage.travelTo(rome('09:00', '2027-05-08'));
+    await env.advanceClockTo(rome('09:00', '2027-05-08'));
     await checkOut(worker, assignment, { at: rome('23:05') });
     expect(await rowOf(assignment)).toMatchObject({
       checkOutAt: rome('23:05'),
@@ -274,7 +279,7 @@ describe('a missing check-out', () => {
     ],
   ])('that meets a row that is %s is kept as a conflict', async (_, review) => {
     const { agency, worker, assignment } = await leftOpen();
-    await stage.travelTo(rome('09:00', '2027-05-08'));
+    await env.advanceClockTo(rome('09:00', '2027-05-08'));
     await review({ agency, row: await rowOf(assignment) });
     const before = await rowOf(assignment);
     await checkOut(worker, assignment, { at: rome('23:05') });
@@ -288,11 +293,11 @@ describe('a missing check-out', () => {
 
 describe('a roll call', () => {
   async function crewOf(size) {
-    const agency = await stage.agency();
-    const shift = await agency.shift({ headcount: size });
-    const workers = await Promise.all(Array.from({ length: size }, () => agency.worker()));
-    const crew = await Promise.all(workers.map((worker) => agency.book(shift, worker)));
-    return { agency, workers, crew, coordinator: await agency.coordinator() };
+    const agency = await env.createAgency();
+    const shift = await agency.createShift({ headcount: size });
+    const workers = await Promise.all(Array.from({ length: size }, () => agency.createWorker()));
+    const crew = await Promise.all(workers.map((worker) => agency.createBooking(shift, worker)));
+    return { agency, workers, crew, coordinator: await agency.createCoordinator() };
   }
 
   test('checks everyone in and out in the organiser’s name, once, and is audited', async () => {
@@ -314,7 +319,7 @@ describe('a roll call', () => {
         extraPunches: [],
       });
     }
-    const log = await stage.db
+    const log = await env.db
       .selectFrom('auditLog')
       .select('action')
       .where('agencyId', '=', agency.id)

@@ -1,8 +1,8 @@
 /** An agency with a venue and a job title, and short ways to schedule through the API. */
-export async function schedulingAgency(stage) {
-  const agency = await stage.agency();
-  const venue = await agency.venue();
-  const waiter = await agency.jobTitle();
+export async function schedulingAgency(env) {
+  const agency = await env.createAgency();
+  const venue = await agency.createVenue();
+  const waiter = await agency.createJobTitle();
   const { manager } = agency;
   const evening = { jobTitleId: waiter.id, start: '18:00', end: '23:00', headcount: 2 };
   const details = {
@@ -13,7 +13,7 @@ export async function schedulingAgency(stage) {
   };
 
   const shiftsOf = (event) =>
-    stage.db
+    env.db
       .selectFrom('shifts')
       .selectAll()
       .where('eventId', '=', event.id)
@@ -56,7 +56,7 @@ export async function schedulingAgency(stage) {
       }),
     noticesOf: async (member) =>
       (
-        await stage.db
+        await env.db
           .selectFrom('notices')
           .select('kind')
           .where('memberId', '=', member.id)

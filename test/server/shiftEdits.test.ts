@@ -1,27 +1,27 @@
 import { describe, expect, test } from 'vitest';
-import { withStage } from '../support/withStage';
+import { setUpTestEnv } from '../support/setUpTestEnv';
 import { schedulingAgency } from './scheduling';
 
-const stage = await withStage();
+const env = await setUpTestEnv();
 const utcStart = ({ startsAt }) => startsAt.slice(11, 16);
 
 describe('a series', () => {
   test('is topped up once to six months ahead, by two servers, for two agencies, after downtime', async () => {
-    const agencies = [await schedulingAgency(stage), await schedulingAgency(stage)];
+    const agencies = [await schedulingAgency(env), await schedulingAgency(env)];
     const events = await Promise.all(
       agencies.map(({ create, weekly }) => create([weekly({ until: '2027-11-17' })])),
     );
     expect(events[0].shifts.at(-1).date).toBe('2027-11-03');
 
-    const other = await stage.addServer();
-    stage.clock.set('2027-05-10T06:00:00Z');
-    await Promise.all([stage.server.runTimedWork(), other.runTimedWork()]);
+    const other = await env.addServer();
+    env.clock.set('2027-05-10T06:00:00Z');
+    await Promise.all([env.server.runTimedWork(), other.runTimedWork()]);
     await other.close();
     for (const [index, { liveDates }] of agencies.entries()) {
       expect((await liveDates(events[index])).slice(-3)).toEqual(['11-03', '11-08', '11-10']);
     }
 
-    await stage.travelTo('2027-09-01T06:00:00Z');
+    await env.advanceClockTo('2027-09-01T06:00:00Z');
     const shifts = await agencies[0].shiftsOf(events[0]);
     expect(shifts.slice(-3).map(({ startsAt }) => startsAt.slice(5, 16))).toEqual([
       '11-10T17:00',
@@ -31,10 +31,10 @@ describe('a series', () => {
   });
 
   test('changes from the chosen shift on, also in shifts that are made later', async () => {
-    const { create, edit, weekly, shiftsOf } = await schedulingAgency(stage);
+    const { create, edit, weekly, shiftsOf } = await schedulingAgency(env);
     const event = await create([weekly({ until: '2027-11-10' })]);
     await edit(event.shifts[2], { reach: 'following', start: '19:00' });
-    await stage.travelTo('2027-05-20T06:00:00Z');
+    await env.advanceClockTo('2027-05-20T06:00:00Z');
 
     const shifts = await shiftsOf(event);
     expect(shifts.slice(0, 4).map(utcStart)).toEqual(['16:00', '16:00', '17:00', '17:00']);
@@ -42,7 +42,7 @@ describe('a series', () => {
   });
 
   test('keeps what was changed on one shift when something else changes for all following', async () => {
-    const { create, edit, weekly, shiftsOf } = await schedulingAgency(stage);
+    const { create, edit, weekly, shiftsOf } = await schedulingAgency(env);
     const event = await create([weekly({ until: '2027-05-10' })]);
     await edit(event.shifts[1], { headcount: 9 });
     await edit(event.shifts[0], { reach: 'following', end: '01:00' });
@@ -54,21 +54,21 @@ describe('a series', () => {
   });
 
   test('leaves started shifts alone when all following are edited or cancelled', async () => {
-    const { create, edit, cancel, weekly, shiftsOf, liveDates } = await schedulingAgency(stage);
+    const { create, edit, cancel, weekly, shiftsOf, liveDates } = await schedulingAgency(env);
     const event = await create([weekly({ until: '2028-05-01' })]);
-    stage.clock.set('2027-05-05T16:00:00Z');
+    env.clock.set('2027-05-05T16:00:00Z');
 
     await edit(event.shifts[0], { reach: 'following', headcount: 3 });
     const headcounts = (await shiftsOf(event)).map(({ headcount }) => headcount);
     expect(headcounts.slice(0, 4)).toEqual([2, 2, 3, 3]);
 
     await cancel(event.shifts[0], 'following');
-    await stage.travelTo('2027-06-01T06:00:00Z');
+    await env.advanceClockTo('2027-06-01T06:00:00Z');
     expect(await liveDates(event)).toEqual(['05-03', '05-05']);
   });
 
   test('takes new weekdays and a later end without reviving a cancelled shift', async () => {
-    const { create, edit, cancel, read, weekly, liveDates } = await schedulingAgency(stage);
+    const { create, edit, cancel, read, weekly, liveDates } = await schedulingAgency(env);
     const event = await create([weekly()]);
     await cancel(event.shifts[6]);
 
@@ -82,12 +82,12 @@ describe('a series', () => {
   });
 
   test('is left as it was when one of its shifts would double-book somebody', async () => {
-    const { agency, create, edit, weekly, shiftsOf } = await schedulingAgency(stage);
-    const worker = await agency.worker({ name: 'Bruno Galli' });
+    const { agency, create, edit, weekly, shiftsOf } = await schedulingAgency(env);
+    const worker = await agency.createWorker({ name: 'Bruno Galli' });
     const event = await create([weekly()]);
-    await agency.book(event.shifts[3], worker);
-    await agency.book(
-      await agency.shift({ date: '2027-05-12', start: '12:00', end: '18:00' }),
+    await agency.createBooking(event.shifts[3], worker);
+    await agency.createBooking(
+      await agency.createShift({ date: '2027-05-12', start: '12:00', end: '18:00' }),
       worker,
     );
 
@@ -100,7 +100,7 @@ describe('a series', () => {
 
 describe('a single shift', () => {
   test('is checked against the times that it already has', async () => {
-    const { create, edit, fixed } = await schedulingAgency(stage);
+    const { create, edit, fixed } = await schedulingAgency(env);
     const { shifts } = await create([fixed({ unpaidBreakMin: 60 })]);
     await expect(edit(shifts[0], { start: '23:00' })).rejects.toMatchObject({
       fields: { end: { key: 'shift_without_length' } },
@@ -111,7 +111,7 @@ describe('a single shift', () => {
   });
 
   test('is cancelled once, and then cannot be edited', async () => {
-    const { create, edit, cancel, fixed } = await schedulingAgency(stage);
+    const { create, edit, cancel, fixed } = await schedulingAgency(env);
     const { shifts } = await create([fixed()]);
     expect([await cancel(shifts[0]), await cancel(shifts[0])]).toEqual([
       { cancelled: 1 },
@@ -123,7 +123,7 @@ describe('a single shift', () => {
   });
 
   test('of a draft is deleted rather than cancelled', async () => {
-    const { create, cancel, fixed, shiftsOf } = await schedulingAgency(stage);
+    const { create, cancel, fixed, shiftsOf } = await schedulingAgency(env);
     const event = await create([fixed()], { draft: true });
     await cancel(event.shifts[0]);
     expect(await shiftsOf(event)).toEqual([]);
@@ -132,12 +132,12 @@ describe('a single shift', () => {
 
 describe('a shift that was worked', () => {
   async function worked(record) {
-    const scheduling = await schedulingAgency(stage);
+    const scheduling = await schedulingAgency(env);
     const { agency, create, fixed } = scheduling;
     const event = await create([fixed()]);
     const [shift] = event.shifts;
-    const row = await agency.worked(shift, await agency.worker(), record);
-    stage.clock.set('2027-06-01T08:00:00Z');
+    const row = await agency.createAttendance(shift, await agency.createWorker(), record);
+    env.clock.set('2027-06-01T08:00:00Z');
     return { ...scheduling, event, shift, row };
   }
   const stranded = { key: 'would_strand_worked_time' };
@@ -154,7 +154,7 @@ describe('a shift that was worked', () => {
 
   test('keeps its time zone', async () => {
     const { agency, update, event } = await worked();
-    const venue = await agency.venue({ timeZone: 'Europe/London' });
+    const venue = await agency.createVenue({ timeZone: 'Europe/London' });
     await expect(update(event, { venueId: venue.id })).rejects.toMatchObject({
       key: 'zone_has_worked_time',
     });
@@ -163,24 +163,24 @@ describe('a shift that was worked', () => {
   test('keeps the time worked when it is cancelled', async () => {
     const { cancel, shift, row } = await worked();
     await cancel(shift);
-    const rows = stage.db.selectFrom('attendances').selectAll().where('shiftId', '=', shift.id);
+    const rows = env.db.selectFrom('attendances').selectAll().where('shiftId', '=', shift.id);
     expect(await rows.execute()).toEqual([row]);
   });
 
   test('has its pay changed only by a manager once approved, and by nobody once finalized', async () => {
     const { agency, edit, shift } = await worked({ status: 'approved' });
     await expect(
-      edit(shift, { unpaidBreakMin: 30 }, await agency.coordinator()),
+      edit(shift, { unpaidBreakMin: 30 }, await agency.createCoordinator()),
     ).rejects.toMatchObject({ key: 'shift_pay_is_approved' });
     expect(await edit(shift, { hourlyRate: '18' })).toMatchObject({ changed: 1 });
-    const log = stage.db.selectFrom('auditLog').selectAll().where('subjectId', '=', shift.id);
+    const log = env.db.selectFrom('auditLog').selectAll().where('subjectId', '=', shift.id);
     expect(await log.execute()).toMatchObject([
       { action: 'shift_rate_changed', facts: { before: '', after: '18' } },
     ]);
 
     const may = { fromDate: '2027-05-01', toDate: '2027-05-31' };
     await agency.insert('payPeriods', { ...may, status: 'finalized' });
-    const bartender = await agency.jobTitle({ name: 'Bartender' });
+    const bartender = await agency.createJobTitle({ name: 'Bartender' });
     for (const change of [
       { hourlyRate: null },
       { unpaidBreakMin: 30 },

@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { FAR_AWAY, VENUE } from '../support/agency';
-import { withStage } from '../support/withStage';
+import { setUpTestEnv } from '../support/setUpTestEnv';
 import { schedulingAgency } from './scheduling';
 
-const stage = await withStage();
+const env = await setUpTestEnv();
 const place = { ...VENUE, name: 'Palazzo Reale', timeZone: 'Europe/Rome' };
 
 test('a business with several locations is one client, whose name is taken once', async () => {
-  const coordinator = await (await stage.agency()).coordinator();
+  const coordinator = await (await env.createAgency()).createCoordinator();
   const { id } = await coordinator.call('POST /clients', { body: { name: 'Gruppo Sole' } });
   await coordinator.call('POST /venues', { body: { ...place, clientId: id } });
   await coordinator.call('POST /venues', { body: { ...place, clientId: id, approximate: true } });
@@ -31,19 +31,19 @@ test.each([
   ['gruppo sole', ['Caffè Cavour']],
   ['stadium', []],
 ])('searching saved venues for "%s" finds %j', async (search, expected) => {
-  const agency = await stage.agency();
+  const agency = await env.createAgency();
   const client = await agency.insert('clients', { name: 'Gruppo Sole' });
-  await agency.venue();
-  await agency.venue({ name: 'Caffè Cavour', address: 'Via Manzoni 3', clientId: client.id });
-  await agency.venue({ name: 'Villa Erba', address: 'Largo Visconti 4, Cernobbio' });
+  await agency.createVenue();
+  await agency.createVenue({ name: 'Caffè Cavour', address: 'Via Manzoni 3', clientId: client.id });
+  await agency.createVenue({ name: 'Villa Erba', address: 'Largo Visconti 4, Cernobbio' });
   const { venues } = await agency.manager.call('GET /venues', { query: { search } });
   expect(venues.map(({ name }) => name)).toEqual(expected);
 });
 
 test('nudging a pin is only logged, and moving it across town also tells the crew', async () => {
-  const { agency, manager, venue, create, fixed, noticesOf } = await schedulingAgency(stage);
-  const worker = await agency.worker();
-  await agency.book((await create([fixed()])).shifts[0], worker);
+  const { agency, manager, venue, create, fixed, noticesOf } = await schedulingAgency(env);
+  const worker = await agency.createWorker();
+  await agency.createBooking((await create([fixed()])).shifts[0], worker);
   const moveTo = (point) =>
     manager.call('PUT /venues/:venueId', {
       params: { venueId: venue.id },
@@ -52,7 +52,7 @@ test('nudging a pin is only logged, and moving it across town also tells the cre
 
   await moveTo(FAR_AWAY);
   expect(await noticesOf(worker)).toEqual([]);
-  const log = stage.db.selectFrom('auditLog').selectAll().where('subjectId', '=', venue.id);
+  const log = env.db.selectFrom('auditLog').selectAll().where('subjectId', '=', venue.id);
   expect(await log.execute()).toMatchObject([{ action: 'venue_moved', facts: { movedM: 500 } }]);
 
   await moveTo({ lat: 45.52, lng: 9.08 });
@@ -60,7 +60,7 @@ test('nudging a pin is only logged, and moving it across town also tells the cre
 });
 
 test("correcting a venue's time zone keeps its shifts' times on the clock", async () => {
-  const { manager, venue, create, fixed, shiftsOf } = await schedulingAgency(stage);
+  const { manager, venue, create, fixed, shiftsOf } = await schedulingAgency(env);
   const event = await create([fixed()]);
   await manager.call('PUT /venues/:venueId', {
     params: { venueId: venue.id },
@@ -70,15 +70,15 @@ test("correcting a venue's time zone keeps its shifts' times on the clock", asyn
 });
 
 test('clients and venues can be deleted until an event uses them', async () => {
-  const agency = await stage.agency();
+  const agency = await env.createAgency();
   const { call } = agency.manager;
   const [used, unused] = await Promise.all(
     ['Used', 'Unused'].map(async (name) => {
       const { id: clientId } = await agency.insert('clients', { name });
-      return { clientId, venueId: (await agency.venue({ name, clientId })).id };
+      return { clientId, venueId: (await agency.createVenue({ name, clientId })).id };
     }),
   );
-  await agency.event(used);
+  await agency.createEvent(used);
 
   await call('DELETE /clients/:clientId', { params: unused });
   await call('DELETE /venues/:venueId', { params: unused });

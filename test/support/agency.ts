@@ -1,14 +1,14 @@
 import { HOUR, localSpan, toIso, WEEK } from '@salver/core/rules/time';
-import { caller } from '../../bench/support/caller';
+import { createApiUser } from '../../bench/support/apiUser';
 
 export const VENUE = { lat: 45.46, lng: 9.19 };
 /** 500 m north of the venue. */
 export const FAR_AWAY = { lat: 45.4645, lng: 9.19 };
-export const ALWAYS = Object.fromEntries(
+export const ALWAYS_AVAILABLE = Object.fromEntries(
   WEEK.map((day) => [day, [{ from: '00:00', to: '24:00' }]]),
 );
 
-export async function signUp({ db, clock }, name = 'Newcomer') {
+export async function insertAccount({ db, clock }, name = 'Newcomer') {
   const account = await db
     .insertInto('accounts')
     .values({ name, createdAt: toIso(clock.now()) })
@@ -17,9 +17,9 @@ export async function signUp({ db, clock }, name = 'Newcomer') {
   return account.id;
 }
 
-/** An agency in Milan with its manager, and builders that put records straight into its tables. */
-export async function createAgency(stage, values = {}) {
-  const { db, clock } = stage;
+/** Creates an agency in Milan with a manager. Its factory methods insert rows directly. */
+export async function createAgency(env, values = {}) {
+  const { db, clock } = env;
   const now = () => toIso(clock.now());
   const row = await db
     .insertInto('agencies')
@@ -45,40 +45,42 @@ export async function createAgency(stage, values = {}) {
   const agency = {
     ...row,
     insert,
-    /** A signed-in member: their row, with `call`, `attempt` and `socket`. */
-    async member({ name, availability = {}, ...record }) {
+    /** Resolves to the member's row merged with an `ApiUser`. */
+    async createMember({ name, availability = {}, ...record }) {
       const member = await insert('members', {
         name,
-        accountId: 'accountId' in record ? record.accountId : await signUp(stage, name),
+        accountId: 'accountId' in record ? record.accountId : await insertAccount(env, name),
         availability: JSON.stringify(availability),
         onboardedAt: now(),
         createdAt: now(),
         ...record,
       });
-      return caller(stage, member);
+      return createApiUser(env, member);
     },
-    coordinator: (record) => agency.member({ role: 'coordinator', name: 'Carlo Conti', ...record }),
-    /** A worker who is always available and lives about 2 km from the venue. */
-    worker: (record) =>
-      agency.member({
+    createCoordinator: (record) =>
+      agency.createMember({ role: 'coordinator', name: 'Carlo Conti', ...record }),
+    /** By default the worker is always available and lives about 2 km from `VENUE`. */
+    createWorker: (record) =>
+      agency.createMember({
         role: 'worker',
         name: 'Wanda Villa',
         phone: '+393331234567',
         homeArea: 'Milano',
         homeLat: 45.478,
         homeLng: 9.19,
-        availability: ALWAYS,
+        availability: ALWAYS_AVAILABLE,
         locationConsentAt: now(),
         notificationConsentAt: now(),
         ...record,
       }),
-    async jobTitle({ name = 'Waiter', hourlyRate = '14.00', ...record } = {}) {
+    async createJobTitle({ name = 'Waiter', hourlyRate = '14.00', ...record } = {}) {
       const title = await insert('jobTitles', { name, ...record });
       await insert('rates', { jobTitleId: title.id, fromDate: '2027-01-01', hourlyRate });
       if (name === 'Waiter') waiter ??= title;
       return title;
     },
-    venue: (record) =>
+    createClient: (record) => insert('clients', { name: 'Rossi Catering', ...record }),
+    createVenue: (record) =>
       insert('venues', {
         name: 'Palazzo Reale',
         address: 'Piazza del Duomo 12, Milano',
@@ -86,10 +88,10 @@ export async function createAgency(stage, values = {}) {
         ...VENUE,
         ...record,
       }),
-    event: async ({ venueId, startDate = '2027-05-07', ...record } = {}) =>
+    createEvent: async ({ venueId, startDate = '2027-05-07', ...record } = {}) =>
       insert('events', {
         name: 'Spring Gala',
-        venueId: venueId ?? (await agency.venue()).id,
+        venueId: venueId ?? (await agency.createVenue()).id,
         startDate,
         endDate: startDate,
         status: 'published',
@@ -97,8 +99,8 @@ export async function createAgency(stage, values = {}) {
         createdAt: now(),
         ...record,
       }),
-    /** A shift by its local times. Unless told, it is a waiter's at 14.00, in an event of its own. */
-    async shift({
+    /** `start` and `end` are local times. Defaults to the Waiter title at 14.00 and a new event. */
+    async createShift({
       date = '2027-05-07',
       start = '18:00',
       end = '23:00',
@@ -108,8 +110,8 @@ export async function createAgency(stage, values = {}) {
     } = {}) {
       const span = localSpan(date, start, end, row.timeZone);
       return insert('shifts', {
-        jobTitleId: jobTitleId ?? (await (waiter ??= agency.jobTitle())).id,
-        eventId: eventId ?? (await agency.event({ startDate: date })).id,
+        jobTitleId: jobTitleId ?? (await (waiter ??= agency.createJobTitle())).id,
+        eventId: eventId ?? (await agency.createEvent({ startDate: date })).id,
         date,
         startsAt: toIso(span.start),
         endsAt: toIso(span.end),
@@ -117,7 +119,7 @@ export async function createAgency(stage, values = {}) {
         ...record,
       });
     },
-    book: ({ id, startsAt, endsAt }, worker, record) =>
+    createBooking: ({ id, startsAt, endsAt }, worker, record) =>
       insert('assignments', {
         shiftId: id,
         memberId: worker.id,
@@ -127,16 +129,16 @@ export async function createAgency(stage, values = {}) {
         offeredAt: now(),
         ...record,
       }),
-    offer: (shift, worker, record) =>
-      agency.book(shift, worker, {
+    createOffer: (shift, worker, record) =>
+      agency.createBooking(shift, worker, {
         state: 'offered',
         expiresAt: toIso(clock.now() + 12 * HOUR),
         ...record,
       }),
-    /** Books the worker, and records that they worked. Unless told, it is as scheduled and closed. */
-    async worked(shift, worker, record) {
+    /** Creates a booking and its attendance, by default closed with the scheduled times. */
+    async createAttendance(shift, worker, record) {
       return insert('attendances', {
-        assignmentId: (await agency.book(shift, worker)).id,
+        assignmentId: (await agency.createBooking(shift, worker)).id,
         shiftId: shift.id,
         memberId: worker.id,
         status: 'closed',
@@ -146,6 +148,6 @@ export async function createAgency(stage, values = {}) {
       });
     },
   };
-  agency.manager = await agency.member({ role: 'manager', name: 'Marta Moretti' });
+  agency.manager = await agency.createMember({ role: 'manager', name: 'Marta Moretti' });
   return agency;
 }

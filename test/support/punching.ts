@@ -9,17 +9,17 @@ export const rome = (time, date = '2027-05-07') =>
   toIso(instantAt(date, time.slice(0, 5), 'Europe/Rome') + Number(time.slice(6)) * 1000);
 
 /** A worker who is booked on a shift, by default from 18:00 to 23:00 on 7 May. */
-export async function bookedWorker(stage, { agency: values, shift: times, worker: record } = {}) {
-  const agency = await stage.agency(values);
-  const worker = await agency.worker(record);
-  const shift = await agency.shift(times);
-  return { agency, worker, shift, assignment: await agency.book(shift, worker) };
+export async function bookedWorker(env, { agency: values, shift: times, worker: record } = {}) {
+  const agency = await env.createAgency(values);
+  const worker = await agency.createWorker(record);
+  const shift = await agency.createShift(times);
+  return { agency, worker, shift, assignment: await agency.createBooking(shift, worker) };
 }
 
 /** Calls to the punch routes. Unless the body says otherwise, each is made now, at the venue. */
-export function punching(stage) {
+export function punching(env) {
   function stamp() {
-    const at = toIso(stage.clock.now());
+    const at = toIso(env.clock.now());
     return { id: crypto.randomUUID(), at, sentAt: at };
   }
   const punch = (direction) => (worker, assignment, body) =>
@@ -40,13 +40,13 @@ export function punching(stage) {
         body: { pings: times.map((at) => ({ ...fix, at })) },
       }),
     rowOf: (assignment) =>
-      stage.db
+      env.db
         .selectFrom('attendances')
         .selectAll()
         .where('assignmentId', '=', assignment.id)
         .executeTakeFirst(),
     async pingTimes(assignment) {
-      const pings = await stage.db
+      const pings = await env.db
         .selectFrom('locationPings')
         .innerJoin('attendances', 'attendances.id', 'attendanceId')
         .select('at')

@@ -1,20 +1,21 @@
 import { createServer } from '@salver/server/createServer';
 import { connectDatabase } from '@salver/server/platform/database/connect';
-import { caller } from '../../bench/support/caller';
+import { createApiUser } from '../../bench/support/apiUser';
 import { freePort, localSettings } from '../../bench/support/localSettings';
 import { createScratchDatabase } from '../../dev/backend/localDatabase';
 import { movableClock } from '../../dev/backend/movableClock';
-import { createAgency, signUp } from './agency';
+import { createAgency, insertAccount } from './agency';
 
 /** Monday 3 May 2027, 08:00 in Rome. */
-export const START = '2027-05-03T06:00:00Z';
+export const START_TIME = '2027-05-03T06:00:00Z';
 
 /**
- * The real server on a scratch database, with a clock that stands still unless `ticking`.
- * `settings` overrides the server's, and may be a function of the defaults.
+ * Starts the server in this process on a scratch database. The clock is frozen unless `ticking`.
+ * `settings` overrides the default settings, and may be a function of them.
+ * `quiet` keeps error-level log lines out of stderr.
  */
-export async function startStage({
-  now = START,
+export async function startTestEnv({
+  now = START_TIME,
   settings: overrides = {},
   webRoot,
   quiet = false,
@@ -23,11 +24,11 @@ export async function startStage({
   const scratch = await createScratchDatabase();
   const clock = movableClock(ticking ? Date.now : () => 0);
   clock.set(now);
-  const log = [];
+  const logLines = [];
   const servers = new Set();
   const logStream = {
     write(line) {
-      log.push(line);
+      logLines.push(line);
       if (!quiet && line.startsWith('{"level":50')) process.stderr.write(line);
     },
   };
@@ -36,7 +37,10 @@ export async function startStage({
     const server = await createServer({ settings, clock, webRoot, logStream });
     await server.listen();
     servers.add(server);
-    const close = () => (servers.delete(server), server.close());
+    function close() {
+      servers.delete(server);
+      return server.close();
+    }
     return { ...server, close, url: `http://127.0.0.1:${settings.port}` };
   }
 
@@ -46,35 +50,35 @@ export async function startStage({
     ...(typeof overrides === 'function' ? await overrides(defaults) : overrides),
   };
 
-  const stage = {
+  const env = {
     url: defaults.publicUrl,
     settings,
     clock,
-    /** The server's log lines. */
-    log,
-    /** The database as its owner, who sees every agency. */
+    logLines,
+    /** Connects as the database owner, which bypasses row-level security. */
     db: connectDatabase(scratch.url),
     server: await startServer(settings),
-    /** Another server on the same database and clock. Reach it with `person.through(other)`. */
+    /** Starts another server on the same database and clock, for `user.withServer(server)`. */
     addServer: async () => startServer({ ...settings, port: await freePort() }),
     async restartServer() {
-      await stage.server.close();
-      stage.server = await startServer(settings);
+      await env.server.close();
+      env.server = await startServer(settings);
     },
-    /** Sets the clock, and runs the timed work that has fallen due. */
-    async travelTo(at) {
+    /** Sets the clock and runs the scheduled jobs that are due. */
+    async advanceClockTo(at) {
       clock.set(at);
-      await stage.server.runTimedWork();
+      await env.server.runTimedWork();
     },
-    agency: (values) => createAgency(stage, values),
-    /** A signed-in account that belongs to no agency. */
-    account: async (name) => caller(stage, { accountId: await signUp(stage, name) }),
+    createAgency: (values) => createAgency(env, values),
+    /** Resolves to an `ApiUser` for a new account with no membership. */
+    createAccount: async (name) =>
+      createApiUser(env, { accountId: await insertAccount(env, name) }),
     async stop() {
       await Promise.all([...servers].map((server) => server.close()));
-      await stage.db.destroy();
+      await env.db.destroy();
       await scratch.drop();
     },
   };
-  stage.anonymous = caller(stage, {});
-  return stage;
+  env.anonymous = createApiUser(env, {});
+  return env;
 }
