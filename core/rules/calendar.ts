@@ -1,7 +1,7 @@
 import type { CalendarPage } from '../api/routes/calendar';
 import type { ShiftSummary } from '../api/routes/shared';
 import { shiftStatus } from './shiftStatus';
-import type { Instant } from './time';
+import { monthOf, weekOf, type DateRange, type Instant, type LocalDate } from './time';
 
 /** Why a shift is on a worker's calendar. */
 export const INVOLVEMENTS = ['accepted', 'offered', 'open'] as const;
@@ -15,19 +15,33 @@ export interface CalendarShift extends ShiftSummary {
 
 export type Coverage = 'unstaffed' | 'partFilled' | 'filled';
 
-export function coverageOf(places: { accepted: number; headcount: number }): Coverage {
-  if (places.accepted >= places.headcount) return 'filled';
-  return places.accepted > 0 ? 'partFilled' : 'unstaffed';
+export interface SlotCounts {
+  accepted: number;
+  headcount: number;
 }
 
-/** The one word that a shift's card bears: an organiser's coverage, or a worker's involvement. */
-export type Standing = Coverage | Involvement | 'draft' | 'cancelled' | 'completed';
+export function getCoverage({ accepted, headcount }: SlotCounts): Coverage {
+  if (accepted >= headcount) return 'filled';
+  return accepted > 0 ? 'partFilled' : 'unstaffed';
+}
 
-export function standingOf(shift: CalendarShift, now: Instant): Standing {
+/** The status on a shift's badge: coverage for an organiser, involvement for a worker. */
+export type DisplayStatus = Coverage | Involvement | 'draft' | 'cancelled' | 'completed';
+
+export function getDisplayStatus(shift: CalendarShift, now: Instant): DisplayStatus {
   if (shift.draft) return 'draft';
   const status = shiftStatus(shift, now);
   if (status === 'cancelled' || status === 'completed') return status;
-  return shift.mine ?? coverageOf(shift);
+  return shift.mine ?? getCoverage(shift);
+}
+
+/**
+ * The whole weeks that cover the month of `date`. The month, week and day views all request this
+ * range, so one cached response serves the three of them offline.
+ */
+export function getCalendarRange(date: LocalDate): DateRange {
+  const month = monthOf(date);
+  return { from: weekOf(month.from).from, to: weekOf(month.to).to };
 }
 
 type Packed = Omit<CalendarPage, 'nextDate'>;

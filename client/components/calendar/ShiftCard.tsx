@@ -1,19 +1,14 @@
-import { standingOf, type CalendarShift } from '@salver/core/rules/calendar';
+import { getDisplayStatus, type CalendarShift } from '@salver/core/rules/calendar';
 import { MINUTE } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
-import { Badge, Card, InfoLine, Row, space, Stack, Text } from '@/components/ui';
+import { Card, InfoLine, Row, space, Stack, Text } from '@/components/ui';
 import { useCan } from '@/contexts/MembershipContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useText } from '@/hooks/useText';
-import { STANDING_TONES } from './standing';
-import { useShiftWords } from './useShiftWords';
-
-export function StandingBadge({ shift }: { shift: CalendarShift }): ReactNode {
-  const t = useText();
-  const standing = standingOf(shift, useNow(MINUTE));
-  return <Badge label={t(`calendar.standing.${standing}`)} tone={STANDING_TONES[standing]} />;
-}
+import { ShiftStatusBadge } from './ShiftStatusBadge';
+import { STATUS_TONES } from './statusTones';
+import { useShiftText } from './useShiftText';
 
 interface ShiftCardProps {
   shift: CalendarShift;
@@ -23,7 +18,7 @@ interface ShiftCardProps {
   showDate?: boolean;
   /** Leaves out the event and venue, under a heading that names them. */
   withinEvent?: boolean;
-  /** Stands in for the shift's own badge. */
+  /** Replaces the status badge. */
   badge?: ReactNode;
   children?: ReactNode;
 }
@@ -39,13 +34,13 @@ export function ShiftCard({
 }: ShiftCardProps): ReactNode {
   const t = useText();
   const format = useFormat();
-  const words = useShiftWords();
-  const organiser = useCan('organise');
-  const standing = standingOf(shift, useNow(MINUTE));
+  const shiftText = useShiftText();
+  const isOrganiser = useCan('organise');
+  const status = getDisplayStatus(shift, useNow(MINUTE));
   return (
     <Card
-      stripe={STANDING_TONES[standing]}
-      label={words.spoken(shift, standing)}
+      stripe={STATUS_TONES[status]}
+      label={shiftText.formatLabel(shift, status)}
       gap={space.sm}
       grow={Boolean(onPress)}
       {...{ onPress, selected }}
@@ -61,12 +56,12 @@ export function ShiftCard({
             </Text>
           )}
         </Stack>
-        {badge ?? <StandingBadge shift={shift} />}
+        {badge ?? <ShiftStatusBadge shift={shift} />}
       </Row>
       <Stack gap={space.xs}>
         <InfoLine icon={shift.seriesId ? 'repeat' : 'clock'}>
           {showDate && `${format.date(shift.date, 'weekday')} · `}
-          {words.times(shift)}
+          {shiftText.formatTimes(shift)}
         </InfoLine>
         {!withinEvent && (
           <InfoLine icon="map-pin" tone={shift.approximate ? 'amber' : undefined} numberOfLines={2}>
@@ -74,8 +69,10 @@ export function ShiftCard({
             {shift.approximate && ` · ${t('calendar.approximate')}`}
           </InfoLine>
         )}
-        {organiser && !shift.cancelled && <InfoLine icon="users">{words.staffing(shift)}</InfoLine>}
-        {standing === 'open' && (
+        {isOrganiser && !shift.cancelled && (
+          <InfoLine icon="users">{shiftText.formatStaffing(shift)}</InfoLine>
+        )}
+        {status === 'open' && (
           <InfoLine icon="users">
             {t('calendar.placesLeft', { count: shift.headcount - shift.accepted })}
           </InfoLine>

@@ -9,6 +9,7 @@ export { Grid } from './Grid';
 export { Icon, IconTile, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { InfoLine, KeyValue } from './InfoLine';
+export { joinParts } from './joinParts';
 export { Mark } from './Mark';
 export { Menu, MenuRow } from './Menu';
 export { ProgressBar, StepBar } from './ProgressBar';

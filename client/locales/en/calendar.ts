@@ -5,7 +5,7 @@ export const calendar = {
   previous: { month: 'Previous month', week: 'Previous week', day: 'Previous day' },
   next: { month: 'Next month', week: 'Next week', day: 'Next day' },
   goToDate: 'Go to date',
-  standing: {
+  status: {
     unstaffed: 'Unstaffed',
     partFilled: 'Part-filled',
     filled: 'Filled',

@@ -7,7 +7,7 @@ export const calendar: typeof en = {
   previous: { month: 'Mes anterior', week: 'Semana anterior', day: 'Día anterior' },
   next: { month: 'Mes siguiente', week: 'Semana siguiente', day: 'Día siguiente' },
   goToDate: 'Ir a una fecha',
-  standing: {
+  status: {
     unstaffed: 'Sin cubrir',
     partFilled: 'Incompleto',
     filled: 'Cubierto',

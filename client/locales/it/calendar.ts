@@ -7,7 +7,7 @@ export const calendar: typeof en = {
   previous: { month: 'Mese precedente', week: 'Settimana precedente', day: 'Giorno precedente' },
   next: { month: 'Mese successivo', week: 'Settimana successiva', day: 'Giorno successivo' },
   goToDate: 'Vai a una data',
-  standing: {
+  status: {
     unstaffed: 'Scoperto',
     partFilled: 'Incompleto',
     filled: 'Coperto',
