@@ -16,7 +16,7 @@ import {
   spokenLanguage,
 } from '../fields';
 import type { RouteGroup } from '../route';
-import { personRef } from './shared';
+import { personRef, shiftSummary } from './shared';
 import { skillName, skillNames } from './skills';
 
 const windows = z
@@ -109,6 +109,22 @@ const person = teamMember.extend({
 });
 export type Person = z.infer<typeof person>;
 
+const workTotals = z.object({
+  shiftCount: z.number(),
+  hours: z.number(),
+  lateCount: z.number(),
+  absentCount: z.number(),
+});
+export type WorkTotals = z.infer<typeof workTotals>;
+
+const workSummary = z.object({
+  totals: z.object({ thisMonth: workTotals, lastMonth: workTotals, allTime: workTotals }),
+  /** Sorted by start time and truncated. `upcomingCount` is the full count. */
+  upcoming: z.array(shiftSummary.extend({ booked: z.boolean() })),
+  upcomingCount: z.number(),
+});
+export type WorkSummary = z.infer<typeof workSummary>;
+
 const teamFilter = z.object({
   search: freeText(100).optional(),
   skill: skillName.optional(),
@@ -167,6 +183,12 @@ export const peopleRoutes = {
     access: 'organise',
     params: memberParams,
     response: person,
+  },
+  'GET /members/:memberId/work-summary': {
+    summary: "A person's upcoming shifts, hours, and how often they were late or absent",
+    access: 'organise',
+    params: memberParams,
+    response: workSummary,
   },
   'PATCH /members/:memberId': {
     summary: "Change parts of a person's profile",

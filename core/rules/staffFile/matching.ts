@@ -29,11 +29,12 @@ interface Entry extends Identity {
 /** Keeps a file of thousands of namesakes quick. Any shared detail still finds a person. */
 const MOST_COMPARED = 100;
 
-const comparable = ({ name, email, phone, payrollNumber }: Identity): Identity => ({
+const normalizeIdentity = ({ name, email, phone, payrollNumber }: Identity): Identity => ({
   name: (fold(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).sort().join(' '),
   email,
   phone,
-  payrollNumber: payrollNumber.toLowerCase(),
+  // A spreadsheet may write 01234 as 1234, 1,234 or 1234.0.
+  payrollNumber: payrollNumber.toLowerCase().replace(/^0+(?=\d)|[ .,](?=\d{3}\b)|[.,]00?$/g, ''),
 });
 
 /** From the surest sign of a person to the weakest. A family may share a phone. */
@@ -45,17 +46,18 @@ const keysOf = ({ name, email, phone, payrollNumber }: Identity): string[] =>
     ` ${name}`,
   ].filter(Boolean);
 
-/** For two identities that share a key. */
-function areOne(a: Identity, b: Identity): boolean {
-  const agree = (key: keyof Identity): boolean => a[key] !== '' && a[key] === b[key];
-  const differ = (key: keyof Identity): boolean =>
+/** `a` and `b` are normalized identities that share at least one index key. */
+function isSamePerson(a: Identity, b: Identity): boolean {
+  const hasEqual = (key: keyof Identity): boolean => a[key] !== '' && a[key] === b[key];
+  const hasDifferent = (key: keyof Identity): boolean =>
     a[key] !== '' && b[key] !== '' && a[key] !== b[key];
-  if (differ('payrollNumber')) return false;
+  if (hasDifferent('payrollNumber'))
+    return hasEqual('name') && (hasEqual('email') || hasEqual('phone'));
   return (
-    agree('payrollNumber') ||
-    agree('email') ||
-    agree('phone') ||
-    !(differ('email') || differ('phone'))
+    hasEqual('payrollNumber') ||
+    hasEqual('email') ||
+    hasEqual('phone') ||
+    !(hasDifferent('email') || hasDifferent('phone'))
   );
 }
 
@@ -87,14 +89,14 @@ export function createMatcher(): Matcher {
 
   function know(member: KnownMember): void {
     const person = { member };
-    remember({ ...comparable(member), person });
-    if (member.importedAs) remember({ ...comparable(member.importedAs), person });
+    remember({ ...normalizeIdentity(member), person });
+    if (member.importedAs) remember({ ...normalizeIdentity(member.importedAs), person });
   }
 
   function match({ row, ...written }: Identity & { row: number }): Match {
-    const identity = comparable(written);
+    const identity = normalizeIdentity(written);
     const entries = keysOf(identity).flatMap((key) => index.get(key) ?? []);
-    const { person } = entries.find((known) => areOne(known, identity)) ?? {};
+    const { person } = entries.find((known) => isSamePerson(known, identity)) ?? {};
     if (person?.row !== undefined) return { kind: 'repeat', row: person.row };
     if (!person?.member) {
       remember({ ...identity, person: { row } });

@@ -6,6 +6,7 @@ import { readPerson, teamPage } from './directory';
 import { addWorker, readProfile, saveDetails } from './profile';
 import { changeRole, deactivate, reactivate } from './standing';
 import { teamWorkbook } from './teamWorkbook';
+import { getWorkSummary } from './workSummary';
 
 export const people: Feature = {
   routes: handle(peopleRoutes, {
@@ -25,6 +26,8 @@ export const people: Feature = {
     'GET /members/export': (scope, { query }) => teamWorkbook(scope, query),
     'POST /members': (scope, { body }) => addWorker(scope, body),
     'GET /members/:memberId': (scope, { params }) => readPerson(scope, params.memberId),
+    'GET /members/:memberId/work-summary': (scope, { params }) =>
+      getWorkSummary(scope, params.memberId),
     'PATCH /members/:memberId': (scope, { params, body }) =>
       saveDetails(scope, params.memberId, body),
     'PUT /members/:memberId/role': (scope, { params, body }) =>

@@ -2,8 +2,8 @@ import { invalidField, Refusal } from '@salver/core/api/refusal';
 import type { Reading } from '@salver/core/api/routes/staffImport';
 import { namedHeaderIndex } from '@salver/core/rules/staffFile/headings';
 import { readSheet, type StaffSheet } from '@salver/core/rules/staffFile/readSheet';
-import { cellsOfText } from './textFile';
-import { sheetsOfWorkbook } from './workbookFile';
+import { parseCsv } from './textFile';
+import { parseWorkbook } from './workbookFile';
 
 export interface StaffUpload extends Reading {
   bytes: Uint8Array;
@@ -31,10 +31,10 @@ export async function readStaffFile({
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === COMPOUND_FILE) throw new Refusal('old_or_locked_workbook');
   if (signature !== ZIP) {
-    return { sheets: [], sheet: 0, ...readSheet(cellsOfText(bytes, encoding), country, columns) };
+    return { sheets: [], sheet: 0, ...readSheet(parseCsv(bytes, encoding), country, columns) };
   }
 
-  const sheets = await sheetsOfWorkbook(bytes);
+  const sheets = await parseWorkbook(bytes);
   // The list may follow a cover sheet, so the sheet with the best header is suggested.
   const headers = sheets.map(({ cells }) => cells[namedHeaderIndex(cells)] ?? []);
   const sheet = chosen ?? Math.max(0, namedHeaderIndex(headers));
