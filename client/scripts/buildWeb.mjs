@@ -1,16 +1,8 @@
 // Exports the app to dist/ as an installable web app.
-import { spawnSync } from 'node:child_process';
 import { generateSW } from 'workbox-build';
+import { runExpoExport } from './runExpoExport.mjs';
 
-const { status } = spawnSync('expo', ['export', '--platform', 'web', ...process.argv.slice(2)], {
-  stdio: 'inherit',
-  env: {
-    ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-  },
-});
-if (status !== 0) process.exit(status ?? 1);
+runExpoExport(['--platform=web', ...process.argv.slice(2)]);
 
 const { warnings } = await generateSW({
   globDirectory: 'dist',
