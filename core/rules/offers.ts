@@ -1,5 +1,5 @@
 import type { AssignmentState } from './shiftStatus';
-import { DAY, HOUR, type Instant, type Span } from './time';
+import { DAY, HOUR, toInstant, type Instant, type Span } from './time';
 
 const OFFER_LIFETIME = 12 * HOUR;
 const LAST_HOUR = HOUR;
@@ -30,6 +30,28 @@ export interface Standing {
   state: AssignmentState;
   cause: ReleaseCause | null;
 }
+
+export type StaffingBlocker =
+  'staffing_cancelled' | 'staffing_draft' | 'staffing_over' | 'staffing_closed';
+
+/** Returns the refusal key that blocks offers for `shift` at `now`, or undefined if none does. */
+export function getStaffingBlocker(
+  shift: { cancelled: boolean; draft: boolean; closed: boolean; endsAt: string },
+  now: Instant,
+): StaffingBlocker | undefined {
+  if (shift.cancelled) return 'staffing_cancelled';
+  if (shift.draft) return 'staffing_draft';
+  if (now >= toInstant(shift.endsAt)) return 'staffing_over';
+  return shift.closed ? 'staffing_closed' : undefined;
+}
+
+/** A direct booking is allowed after the shift ends, so that unbooked work can be paid. */
+export const allowsBooking = (
+  blocker: StaffingBlocker | undefined,
+): blocker is 'staffing_over' | undefined => blocker === undefined || blocker === 'staffing_over';
+
+export const isInProgress = (shift: Span, now: Instant): boolean =>
+  now >= shift.start && now < shift.end;
 
 /** The slots that can still be offered. */
 export const openSlots = ({ headcount, accepted, offered }: SlotCounts): number =>

@@ -28,7 +28,7 @@ const reach = { hasEmail: z.boolean(), hasAccount: z.boolean() };
 
 export const candidate = personRef.extend({
   ...reach,
-  /** Null for somebody who is not eligible. */
+  /** Null outside the ranked list. */
   rank: z.number().nullable(),
   score,
   homeArea: z.string(),
@@ -43,7 +43,25 @@ export const candidate = personRef.extend({
 });
 export type Candidate = z.infer<typeof candidate>;
 
-const standing = z.object({
+export const candidateReview = z.object({
+  openSlots: z.number(),
+  eligibleCount: z.number(),
+  excluded: obstacleCounts,
+  candidates: z.array(candidate),
+  hasMore: z.boolean(),
+});
+export type CandidateReview = z.infer<typeof candidateReview>;
+
+export const candidateFilter = z.object({
+  show: z.enum(['eligible', 'others', 'all']).default('eligible'),
+  obstacle: obstacle.optional(),
+  search: freeText(100).default(''),
+  /** The page size is the number of open slots plus `extraCount`. */
+  extraCount: z.coerce.number<number>().int().min(0).max(20_000).default(50),
+});
+export type CandidateFilter = z.infer<typeof candidateFilter>;
+
+const assignmentDetail = z.object({
   state: assignmentState,
   cause: z.enum(RELEASE_CAUSES).nullable(),
   expiresAt: z.string().nullable(),
@@ -51,10 +69,11 @@ const standing = z.object({
   withSeries: z.boolean(),
   checkedIn: z.boolean(),
   /** The later shifts of the series that they are booked on or offered. */
-  following: z.number(),
+  followingCount: z.number(),
 });
+export type AssignmentDetail = z.infer<typeof assignmentDetail>;
 
-const crewMember = standing.extend({
+const crewMember = assignmentDetail.extend({
   ...reach,
   assignmentId: id('assignment'),
   memberId: id('member'),
@@ -79,6 +98,8 @@ export type Offer = z.infer<typeof offer>;
 
 const shiftDetail = z.object({
   shift: shiftSummary.extend({
+    /** The URL of the Shift screen, for sharing an offer. */
+    url: z.string(),
     closed: z.boolean(),
     autoAssigned: z.boolean(),
     unpaidBreakMin: z.number(),
@@ -92,9 +113,9 @@ const shiftDetail = z.object({
   /** For organisers: everyone who has been asked. */
   crew: z.array(crewMember).nullable(),
   /** For a worker. */
-  mine: z
+  workerView: z
     .object({
-      standing: standing.nullable(),
+      assignment: assignmentDetail.nullable(),
       offer: offer.nullable(),
       pay: offer.shape.pay,
       /** What keeps them from taking an open shift. */
@@ -127,20 +148,14 @@ export const offerRoutes = {
     summary: 'The eligible workers, best first, or the others with what keeps them out',
     access: 'organise',
     params: ofShift,
-    query: z.object({
-      show: z.enum(['eligible', 'others', 'all']).default('eligible'),
-      obstacle: obstacle.optional(),
-      search: freeText(100).default(''),
-      /** How many to list beyond the open slots. */
-      spare: z.coerce.number<number>().int().min(0).max(20_000).default(50),
-    }),
-    response: z.object({
-      openSlots: z.number(),
-      eligible: z.number(),
-      excluded: obstacleCounts,
-      people: z.array(candidate),
-      more: z.boolean(),
-    }),
+    query: candidateFilter,
+    response: candidateReview,
+  },
+  'GET /shifts/:shiftId/candidates/:memberId': {
+    summary: 'The score of one worker, and the obstacles that a manual assignment must waive',
+    access: 'organise',
+    params: ofShift.extend({ memberId: id('member') }),
+    response: candidate,
   },
   'POST /shifts/:shiftId/auto-assign': {
     summary: 'Offer the shift to the reviewed candidates, and pass on any slot that falls free',
@@ -174,7 +189,7 @@ export const offerRoutes = {
     access: 'organise',
     params: ofShift,
     body: z.object({ open: z.boolean() }),
-    response: z.object({ told: z.number() }),
+    response: z.object({ notifiedCount: z.number() }),
   },
   'POST /assignments/:assignmentId/remove': {
     summary: 'Take a worker off a shift, or take their offer back',
@@ -188,7 +203,7 @@ export const offerRoutes = {
     access: 'organise',
     params: ofAssignment,
     body: z.object({ by: addition.optional(), open: z.boolean().default(false) }),
-    response: z.object({ told: z.number() }),
+    response: z.object({ notifiedCount: z.number() }),
   },
 
   'GET /offers': {

@@ -1,6 +1,6 @@
 import { found, Refusal } from '@salver/core/api/refusal';
 import type { ResponseOf } from '@salver/core/api/table';
-import { canWithdraw, unbookedSlots } from '@salver/core/rules/offers';
+import { getStaffingBlocker, canWithdraw, unbookedSlots } from '@salver/core/rules/offers';
 import { scorerFor } from '@salver/core/rules/score';
 import { toIso } from '@salver/core/rules/time';
 import type { MemberScope } from '../../platform/scope';
@@ -19,7 +19,7 @@ import {
 } from './places';
 import { leaveSeries } from './regulars';
 import { commitmentTo, loadRoster, type RosterWorker } from './roster';
-import { closureOf, lockVacancy, restOfSeries, type Vacancy } from './vacancies';
+import { lockVacancy, restOfSeries, type Vacancy } from './vacancies';
 
 /** A worker knows of a shift only if they were asked for it, or it is open to everyone. */
 export function requireKnown({ member }: MemberScope, shift: Vacancy): Vacancy {
@@ -44,8 +44,8 @@ export function acceptRefusal(
   shift: Vacancy,
   worker: RosterWorker,
 ): Refusal['key'] | undefined {
-  const closure = closureOf(shift, scope.now);
-  if (closure) return closure;
+  const blocker = getStaffingBlocker(shift, scope.now);
+  if (blocker) return blocker;
   const obstacles = openEligibility(scope, shift).obstaclesOf(worker);
   if (obstacles.includes('booked_elsewhere')) return 'offer_overlaps';
   const state = shift.places.get(worker.id)?.state;

@@ -2,13 +2,13 @@ import { Refusal } from '@salver/core/api/refusal';
 import type { SkipCause } from '@salver/core/api/routes/offers';
 import { groupBy, unique } from '@salver/core/collections';
 import { eligibilityFor } from '@salver/core/rules/eligibility';
-import { openSlots } from '@salver/core/rules/offers';
+import { getStaffingBlocker, openSlots } from '@salver/core/rules/offers';
 import { byRank, scorerFor } from '@salver/core/rules/score';
 import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
 import { sendOffers, type Placing } from './places';
 import { commitmentTo, loadRoster, type RosterWorker } from './roster';
-import { closureOf, lockVacancy, type Vacancy } from './vacancies';
+import { lockVacancy, type Vacancy } from './vacancies';
 
 export interface Choice {
   shiftId: string;
@@ -61,7 +61,7 @@ export async function offerToChosen(
       .sort(byRank);
     let slots = openSlots(shift);
     for (const { worker, score } of ranked) {
-      const cause = closureOf(shift, scope.now)
+      const cause = getStaffingBlocker(shift, scope.now)
         ? 'shift_gone'
         : (obstaclesOf(worker)[0] ?? furtherCheck?.(worker, shift) ?? (slots === 0 && 'no_slot'));
       if (cause) {
@@ -93,8 +93,8 @@ export async function autoAssign(
   memberIds: string[],
 ): Promise<Sent> {
   const shift = await lockVacancy(scope, shiftId);
-  const closure = closureOf(shift, scope.now);
-  if (closure) throw new Refusal(closure);
+  const blocker = getStaffingBlocker(shift, scope.now);
+  if (blocker) throw new Refusal(blocker);
   const choices = memberIds.map((memberId) => ({ shiftId, memberId }));
   return offerToChosen(scope, [shift], choices);
 }

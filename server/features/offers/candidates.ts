@@ -1,8 +1,18 @@
-import type { Candidate, ObstacleCounts } from '@salver/core/api/routes/offers';
-import type { ResponseOf } from '@salver/core/api/table';
+import type {
+  Candidate,
+  CandidateFilter,
+  CandidateReview,
+  ObstacleCounts,
+} from '@salver/core/api/routes/offers';
 import { groupBy } from '@salver/core/collections';
-import { eligibilityFor, lacking, OBSTACLES, type Obstacle } from '@salver/core/rules/eligibility';
-import { isOnCrew, openSlots } from '@salver/core/rules/offers';
+import {
+  eligibilityFor,
+  lacking,
+  OBSTACLES,
+  type Eligibility,
+  type Obstacle,
+} from '@salver/core/rules/eligibility';
+import { isOnCrew, openSlots, saidNo } from '@salver/core/rules/offers';
 import { byRank, roundScore, scorerFor, type Scored } from '@salver/core/rules/score';
 import { overlaps } from '@salver/core/rules/time';
 import type { WorkingTimeLimits } from '@salver/core/rules/workingTime';
@@ -10,15 +20,7 @@ import { matchesSearch } from '@salver/core/search';
 import type { RosterWorker } from './roster';
 import type { Vacancy } from './vacancies';
 
-type Review = ResponseOf<'GET /shifts/:shiftId/candidates'>;
 type Assessed = Scored<RosterWorker> & { obstacles: Obstacle[]; rank: number | null };
-
-export interface ReviewFilter {
-  show: 'eligible' | 'others' | 'all';
-  obstacle?: Obstacle;
-  search: string;
-  spare: number;
-}
 
 /** Exact distances from a few venues would give a worker's home away. */
 const DISTANCE_STEP_M = 100;
@@ -28,7 +30,10 @@ export const hasOtherOffer = (worker: RosterWorker, shift: Vacancy): boolean =>
     (held) => !held.booked && held.shiftId !== shift.id && overlaps(held, shift),
   );
 
-function describe(shift: Vacancy, { worker, score, distanceM, ...assessed }: Assessed): Candidate {
+function toCandidate(
+  shift: Vacancy,
+  { worker, score, distanceM, ...assessed }: Assessed,
+): Candidate {
   return {
     ...worker,
     ...assessed,
@@ -40,6 +45,23 @@ function describe(shift: Vacancy, { worker, score, distanceM, ...assessed }: Ass
   };
 }
 
+/** For a manual assignment, `already_asked` applies only after a decline or withdrawal. */
+export function createManualEligibility(shift: Vacancy, limits: WorkingTimeLimits): Eligibility {
+  const declinedIds = [...shift.places.values()]
+    .filter(saidNo)
+    .map((assignment) => assignment.memberId);
+  return eligibilityFor({ ...shift, asked: new Set(declinedIds) }, limits);
+}
+
+export function reviewCandidate(
+  shift: Vacancy,
+  worker: RosterWorker,
+  limits: WorkingTimeLimits,
+): Candidate {
+  const obstacles = createManualEligibility(shift, limits).obstaclesOf(worker);
+  return toCandidate(shift, { ...scorerFor(shift)(worker), obstacles, rank: null });
+}
+
 function countObstacles(others: Assessed[]): ObstacleCounts {
   const groups = groupBy(others, ({ obstacles }) => obstacles[0]);
   return OBSTACLES.map((obstacle) => ({
@@ -48,28 +70,29 @@ function countObstacles(others: Assessed[]): ObstacleCounts {
   })).filter(({ count }) => count > 0);
 }
 
-/** Everyone who is not on the shift: the eligible by rank, then the others, nearest miss first. */
+/** Lists unassigned workers: the eligible by rank, then the rest by ascending obstacle count. */
 export function reviewCandidates(
   shift: Vacancy,
   roster: readonly RosterWorker[],
   limits: WorkingTimeLimits,
-  { show, obstacle, search, spare }: ReviewFilter,
-): Review {
+  { show, obstacle, search, extraCount }: CandidateFilter,
+): CandidateReview {
   const { obstaclesOf } = eligibilityFor(shift, limits);
-  const scoreOf = scorerFor(shift);
+  const scoreWorker = scorerFor(shift);
   const eligible: Assessed[] = [];
   const others: Assessed[] = [];
   for (const worker of roster) {
-    const place = shift.places.get(worker.id);
-    if (place && isOnCrew(place)) continue;
+    const assignment = shift.places.get(worker.id);
+    if (assignment && isOnCrew(assignment)) continue;
     const obstacles = obstaclesOf(worker);
     (obstacles.length === 0 ? eligible : others).push({
-      ...scoreOf(worker),
+      ...scoreWorker(worker),
       obstacles,
       rank: null,
     });
   }
-  eligible.sort(byRank).forEach((person, index) => (person.rank = index + 1));
+  eligible.sort(byRank);
+  for (const [index, candidate] of eligible.entries()) candidate.rank = index + 1;
   others.sort((a, b) => a.obstacles.length - b.obstacles.length || byRank(a, b));
 
   const listed = { eligible, others, all: [...eligible, ...others] }[show].filter(
@@ -79,9 +102,9 @@ export function reviewCandidates(
   const slots = openSlots(shift);
   return {
     openSlots: slots,
-    eligible: eligible.length,
+    eligibleCount: eligible.length,
     excluded: countObstacles(others),
-    people: listed.slice(0, slots + spare).map((person) => describe(shift, person)),
-    more: listed.length > slots + spare,
+    candidates: listed.slice(0, slots + extraCount).map((person) => toCandidate(shift, person)),
+    hasMore: listed.length > slots + extraCount,
   };
 }

@@ -1,12 +1,20 @@
 import { found, Refusal } from '@salver/core/api/refusal';
 import type { Addition, SkipCause } from '@salver/core/api/routes/offers';
 import type { ResponseOf } from '@salver/core/api/table';
-import { eligibilityFor, type Obstacle } from '@salver/core/rules/eligibility';
-import { isOnCrew, openSlots, unbookedSlots } from '@salver/core/rules/offers';
+import type { Obstacle } from '@salver/core/rules/eligibility';
+import {
+  getStaffingBlocker,
+  isOnCrew,
+  isInProgress,
+  allowsBooking,
+  openSlots,
+  unbookedSlots,
+} from '@salver/core/rules/offers';
 import { scorerFor } from '@salver/core/rules/score';
 import type { AgencyScope } from '../../platform/scope';
 import { recordAudit } from '../audit/record';
 import { book } from './book';
+import { createManualEligibility } from './candidates';
 import { setOpenToAll } from './openShifts';
 import { reopen } from './passOn';
 import {
@@ -23,7 +31,7 @@ import {
 import { leaveSeries } from './regulars';
 import { commitmentTo, loadRoster } from './roster';
 import { tellWorkers } from './tell';
-import { closureOf, lockStaffing, lockVacancy, restOfSeries, type Vacancy } from './vacancies';
+import { lockStaffing, lockVacancy, restOfSeries, type Vacancy } from './vacancies';
 
 const hasRoom = (shift: Vacancy, mode: Addition['mode']): boolean =>
   (mode === 'book' ? unbookedSlots(shift) : openSlots(shift)) > 0;
@@ -61,27 +69,26 @@ export async function addWorker(
       .where('id', '=', memberId)
       .executeTakeFirst(),
   );
-  const closure = closureOf(first, scope.now);
-  // Somebody who worked without being booked is booked afterwards, so that they can be paid.
-  if (closure && !(closure === 'staffing_over' && mode === 'book')) throw new Refusal(closure);
+  const blocker = getStaffingBlocker(first, scope.now);
+  if (blocker && !(mode === 'book' && allowsBooking(blocker))) throw new Refusal(blocker);
 
   const rest = following ? await restOfSeries(scope, first) : [];
   const later = rest.filter((shift) => shift.start > first.start && !isAlreadyOn(shift, addition));
   const [worker] = await loadRoster(scope, [first, ...later], [memberId]);
   if (!worker) throw new Refusal('not_a_worker', { name });
-  const waived = eligibilityFor(first, scope.agency).obstaclesOf(worker);
+  const waived = createManualEligibility(first, scope.agency).obstaclesOf(worker);
   const refusal = additionRefusal(first, addition, waived);
   if (refusal) throw new Refusal(refusal, { name });
 
   const placings: Placing[] = [];
   const skipped: { date: string; cause: SkipCause }[] = [];
   const withSeries = following && first.seriesId !== null;
-  // The organiser was warned of one date only, so the worker's other days off stand.
-  const stands = (obstacle: Obstacle): boolean =>
+  // The waiver covers the first shift's date only, so `unavailable_date` applies to later shifts.
+  const isUnwaived = (obstacle: Obstacle): boolean =>
     obstacle === 'unavailable_date' || !waived.includes(obstacle);
   for (const shift of [first, ...later]) {
     const cause = hasRoom(shift, mode)
-      ? eligibilityFor(shift, scope.agency).obstaclesOf(worker).find(stands)
+      ? createManualEligibility(shift, scope.agency).obstaclesOf(worker).find(isUnwaived)
       : 'no_slot';
     if (cause && shift !== first) {
       skipped.push({ date: shift.date, cause });
@@ -94,8 +101,8 @@ export async function addWorker(
   if (mode === 'offer') await sendOffers(scope, placings);
   else {
     await book(scope, placings);
-    const toCome = placings.filter(({ shift }) => shift.end > scope.now);
-    await tellWorkers(scope, 'booked', toCome);
+    const upcoming = placings.filter(({ shift }) => shift.end > scope.now);
+    await tellWorkers(scope, 'booked', upcoming);
   }
   if (waived.length > 0) {
     const facts = { obstacles: waived.join(','), shiftDate: first.date };
@@ -140,7 +147,7 @@ export async function removeWorker(
   await reopen(scope, bookings);
 }
 
-/** Frees the slot of somebody who did not come. Returns how many were told of an open shift. */
+/** Releases the booking of a no-show. Returns the number of workers notified of the open shift. */
 export async function replaceNoShow(
   scope: AgencyScope,
   assignmentId: string,
@@ -148,8 +155,7 @@ export async function replaceNoShow(
 ): Promise<number> {
   const place = await lockPlace(scope, assignmentId);
   const { shift, memberId, name } = place;
-  const underWay = scope.now >= shift.start && scope.now < shift.end;
-  if (!isBooking(place) || !underWay) throw new Refusal('not_a_no_show');
+  if (!isBooking(place) || !isInProgress(shift, scope.now)) throw new Refusal('not_a_no_show');
   if ((await attended(scope, [place])).size > 0) throw new Refusal('remove_checked_in', { name });
 
   await release(scope, [place], 'no_show');

@@ -1,8 +1,9 @@
+import { found } from '@salver/core/api/refusal';
 import { offerRoutes } from '@salver/core/api/routes/offers';
 import { handle, type Feature } from '../../platform/feature';
 import { accept, confirm, decline, withdraw } from './answers';
 import { autoAssign, stopAutoAssign } from './autoAssign';
-import { reviewCandidates } from './candidates';
+import { reviewCandidates, reviewCandidate } from './candidates';
 import { addWorker, removeWorker, replaceNoShow } from './crewChanges';
 import { myOffers } from './myOffers';
 import { setOpenToAll } from './openShifts';
@@ -15,16 +16,21 @@ import {
   releaseLeavers,
   standDown,
 } from './shiftChanges';
-import { shiftDetail } from './shiftDetail';
+import { getShiftDetail } from './shiftDetail';
 import { expireOffers, remindBooked } from './sweeps';
 import { loadVacancy } from './vacancies';
 
 export const offers: Feature = {
   routes: handle(offerRoutes, {
-    'GET /shifts/:shiftId': (scope, { params }) => shiftDetail(scope, params.shiftId),
+    'GET /shifts/:shiftId': (scope, { params }) => getShiftDetail(scope, params.shiftId),
     'GET /shifts/:shiftId/candidates': async (scope, { params, query }) => {
       const shift = await loadVacancy(scope, params.shiftId);
       return reviewCandidates(shift, await loadRoster(scope, [shift]), scope.agency, query);
+    },
+    'GET /shifts/:shiftId/candidates/:memberId': async (scope, { params }) => {
+      const shift = await loadVacancy(scope, params.shiftId);
+      const [worker] = await loadRoster(scope, [shift], [params.memberId]);
+      return reviewCandidate(shift, found(worker), scope.agency);
     },
     'POST /shifts/:shiftId/auto-assign': (scope, { params, body }) =>
       autoAssign(scope, params.shiftId, body.memberIds),
@@ -33,12 +39,12 @@ export const offers: Feature = {
     'POST /shifts/:shiftId/assignments': (scope, { params, body }) =>
       addWorker(scope, params.shiftId, body),
     'PUT /shifts/:shiftId/open': async (scope, { params, body }) => ({
-      told: await setOpenToAll(scope, params.shiftId, body.open),
+      notifiedCount: await setOpenToAll(scope, params.shiftId, body.open),
     }),
     'POST /assignments/:assignmentId/remove': (scope, { params, body }) =>
       removeWorker(scope, params.assignmentId, body.following),
     'POST /assignments/:assignmentId/replace': async (scope, { params, body }) => ({
-      told: await replaceNoShow(scope, params.assignmentId, body),
+      notifiedCount: await replaceNoShow(scope, params.assignmentId, body),
     }),
 
     'GET /offers': myOffers,

@@ -1,12 +1,18 @@
 import { Refusal } from '@salver/core/api/refusal';
 import { eligibilityFor, type Eligibility } from '@salver/core/rules/eligibility';
-import { isOnCrew, saidNo, unbookedSlots, wasTakenOff } from '@salver/core/rules/offers';
+import {
+  getStaffingBlocker,
+  isOnCrew,
+  saidNo,
+  unbookedSlots,
+  wasTakenOff,
+} from '@salver/core/rules/offers';
 import { toIso, type DateRange } from '@salver/core/rules/time';
 import type { AgencyScope, MemberScope } from '../../platform/scope';
 import { trimOffers } from './places';
 import { loadRoster } from './roster';
 import { tellWorkers } from './tell';
-import { closureOf, findVacancies, lockVacancy, type Vacancy } from './vacancies';
+import { findVacancies, lockVacancy, type Vacancy } from './vacancies';
 
 /** An open shift is also for those who were asked before, unless an organiser took them off it. */
 export function openEligibility({ agency }: AgencyScope, shift: Vacancy): Eligibility {
@@ -25,7 +31,11 @@ export async function openShiftsFor(scope: MemberScope, range: DateRange): Promi
   );
   const withRoom = open.filter((shift) => {
     const place = shift.places.get(scope.member.id);
-    return !closureOf(shift, scope.now) && unbookedSlots(shift) > 0 && !(place && isOnCrew(place));
+    return (
+      !getStaffingBlocker(shift, scope.now) &&
+      unbookedSlots(shift) > 0 &&
+      !(place && isOnCrew(place))
+    );
   });
   const [worker] = await loadRoster(scope, withRoom, [scope.member.id]);
   return withRoom.filter((shift) => worker && openEligibility(scope, shift).admits(worker));
@@ -55,8 +65,9 @@ export async function setOpenToAll(
 ): Promise<number> {
   const shift = await lockVacancy(scope, shiftId);
   if (shift.openToAll === openToAll) return 0;
-  const closure = closureOf(shift, scope.now) ?? (unbookedSlots(shift) === 0 && 'shift_full');
-  if (openToAll && closure) throw new Refusal(closure);
+  const blocker =
+    getStaffingBlocker(shift, scope.now) ?? (unbookedSlots(shift) === 0 && 'shift_full');
+  if (openToAll && blocker) throw new Refusal(blocker);
 
   await scope.db.updateTable('shifts').set({ openToAll }).where('id', '=', shiftId).execute();
   scope.touch({ everyone: true });

@@ -1,12 +1,17 @@
 import { groupBy } from '@salver/core/collections';
-import { isTooLateToAsk, openSlots, unbookedSlots } from '@salver/core/rules/offers';
+import {
+  getStaffingBlocker,
+  isTooLateToAsk,
+  openSlots,
+  unbookedSlots,
+} from '@salver/core/rules/offers';
 import { rankCandidates } from '@salver/core/rules/score';
 import type { AgencyScope } from '../../platform/scope';
 import { advertise } from './openShifts';
 import { isBooking, sendOffers, type PlaceOnShift, type Placing } from './places';
 import { commitmentTo, loadRoster } from './roster';
 import { tellOrganisers } from './tell';
-import { closureOf, loadVacancies, type Place, type Vacancy } from './vacancies';
+import { loadVacancies, type Place, type Vacancy } from './vacancies';
 
 /** The shifts that can still be staffed, each with the places that were just freed on it. */
 async function shiftsFreed(
@@ -16,7 +21,7 @@ async function shiftsFreed(
   if (places.length === 0) return [];
   const byShift = groupBy(places, (place) => place.shiftId);
   return (await loadVacancies(scope, [...byShift.keys()]))
-    .filter((shift) => !closureOf(shift, scope.now))
+    .filter((shift) => !getStaffingBlocker(shift, scope.now))
     .map((shift) => ({ shift, freed: byShift.get(shift.id) ?? [] }));
 }
 

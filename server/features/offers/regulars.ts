@@ -1,6 +1,6 @@
 import { groupBy, unique } from '@salver/core/collections';
 import { eligibilityFor, type Obstacle } from '@salver/core/rules/eligibility';
-import { isOnCrew, unbookedSlots } from '@salver/core/rules/offers';
+import { getStaffingBlocker, isOnCrew, unbookedSlots } from '@salver/core/rules/offers';
 import { scorerFor } from '@salver/core/rules/score';
 import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
@@ -8,7 +8,7 @@ import { book } from './book';
 import { placesOf, type PlaceOnShift, type Placing } from './places';
 import { commitmentTo, loadRoster } from './roster';
 import { tellWorkers } from './tell';
-import { closureOf, loadVacancies, lockStaffing, restOfSeries, type Vacancy } from './vacancies';
+import { loadVacancies, lockStaffing, restOfSeries, type Vacancy } from './vacancies';
 
 /** A regular has agreed to the series as it is, so only what concerns one date keeps them off. */
 const OF_THE_DAY: readonly Obstacle[] = [
@@ -38,7 +38,7 @@ export async function bookRegulars(scope: AgencyScope, shiftIds: string[]): Prom
 
   const bySeries = groupBy(regulars, (regular) => regular.seriesId);
   const shifts = (await loadVacancies(scope, shiftIds)).filter(
-    (shift) => !closureOf(shift, scope.now),
+    (shift) => !getStaffingBlocker(shift, scope.now),
   );
   const roster = await loadRoster(scope, shifts, unique(regulars.map((row) => row.memberId)));
   const workers = new Map(roster.map((worker) => [worker.id, worker]));

@@ -2,6 +2,7 @@ import { found } from '@salver/core/api/refusal';
 import type { CrewMember, ShiftDetail } from '@salver/core/api/routes/offers';
 import { can } from '@salver/core/rules/permissions';
 import { toIso } from '@salver/core/rules/time';
+import { screenUrl } from '@salver/core/screens';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/scope';
 import { loadRateBook } from '../jobTitles/rateBook';
@@ -12,7 +13,7 @@ import { checkedIn } from './places';
 import { hasAccount, hasEmail, loadRoster } from './roster';
 import { loadVacancy, stateAt, type Vacancy } from './vacancies';
 
-async function surroundings(
+async function loadVenueAndBriefing(
   { db, agency }: MemberScope,
   shift: Vacancy,
 ): Promise<Pick<ShiftDetail, 'venue' | 'briefing'>> {
@@ -38,12 +39,12 @@ async function surroundings(
   };
 }
 
-function crewOf(
+function loadCrew(
   { db, now }: MemberScope,
   shift: Vacancy,
   memberId?: string,
 ): Promise<CrewMember[]> {
-  const following = sql<number>`(
+  const followingCount = sql<number>`(
     select count(*) from assignments later join shifts on shifts.id = later.shift_id
     where later.member_id = assignments.member_id
       and shifts.series_id = ${shift.seriesId} and shifts.starts_at > ${shift.startsAt}
@@ -57,7 +58,7 @@ function crewOf(
       sql<number | null>`round(score::numeric, 1)::float`.as('score'),
       sql<boolean>`confirmed_at is not null`.as('confirmed'),
       checkedIn.as('checkedIn'),
-      following.as('following'),
+      followingCount.as('followingCount'),
     ])
     .where('shiftId', '=', shift.id)
     .$call((crew) => (memberId ? crew.where('memberId', '=', memberId) : crew))
@@ -65,17 +66,17 @@ function crewOf(
     .execute();
 }
 
-async function ownView(
+async function buildWorkerView(
   scope: MemberScope,
   shift: Vacancy,
-): Promise<NonNullable<ShiftDetail['mine']>> {
+): Promise<NonNullable<ShiftDetail['workerView']>> {
   const worker = found((await loadRoster(scope, [shift], [scope.member.id]))[0]);
-  const [standing = null] = await crewOf(scope, shift, worker.id);
+  const [assignment = null] = await loadCrew(scope, shift, worker.id);
   const rates = await loadRateBook(scope);
   const refusal = acceptRefusal(scope, shift, worker);
-  const canAccept = !refusal && standing?.state !== 'accepted';
+  const canAccept = !refusal && assignment?.state !== 'accepted';
   return {
-    standing,
+    assignment,
     offer: canAccept ? describeOffer(rates, worker, shift, await answeredWith(scope, shift)) : null,
     pay: payOf(rates, shift, worker.id),
     obstacles:
@@ -85,13 +86,14 @@ async function ownView(
   };
 }
 
-export async function shiftDetail(scope: MemberScope, shiftId: string): Promise<ShiftDetail> {
-  const shift = await loadVacancy(scope, shiftId);
-  const { venue, briefing } = await surroundings(scope, shift);
+export async function getShiftDetail(scope: MemberScope, shiftId: string): Promise<ShiftDetail> {
+  const url = scope.settings.appUrl + screenUrl('Shift', { shiftId, agency: scope.agency.id });
+  const shift = { ...(await loadVacancy(scope, shiftId)), url };
+  const { venue, briefing } = await loadVenueAndBriefing(scope, shift);
   if (can(scope.member, 'organise')) {
-    return { shift, venue, briefing, crew: await crewOf(scope, shift), mine: null };
+    return { shift, venue, briefing, crew: await loadCrew(scope, shift), workerView: null };
   }
-  const mine = await ownView(scope, requireKnown(scope, shift));
-  const involved = mine.offer !== null || mine.standing?.state === 'accepted';
-  return { shift, venue, briefing: involved ? briefing : null, crew: null, mine };
+  const workerView = await buildWorkerView(scope, requireKnown(scope, shift));
+  const canSeeBriefing = workerView.offer !== null || workerView.assignment?.state === 'accepted';
+  return { shift, venue, briefing: canSeeBriefing ? briefing : null, crew: null, workerView };
 }

@@ -119,13 +119,3 @@ export async function restOfSeries(scope: AgencyScope, shift: Vacancy): Promise<
       .where('shifts.cancelledAt', 'is', null),
   );
 }
-
-type Closure = 'staffing_cancelled' | 'staffing_draft' | 'staffing_over' | 'staffing_closed';
-
-/** Why nobody can be asked for the shift, if that is so. */
-export function closureOf(shift: Vacancy, now: Instant): Closure | undefined {
-  if (shift.cancelled) return 'staffing_cancelled';
-  if (shift.draft) return 'staffing_draft';
-  if (now >= shift.end) return 'staffing_over';
-  return shift.closed ? 'staffing_closed' : undefined;
-}

@@ -1,0 +1,45 @@
+import type { ShiftDetail } from '@salver/core/api/routes/offers';
+import { getStaffingBlocker } from '@salver/core/rules/offers';
+import { MINUTE, spanOf } from '@salver/core/rules/time';
+import { type ReactNode } from 'react';
+import { Menu, MenuRow } from '@/components/ui';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useNow } from '@/hooks/useNow';
+import { useText } from '@/hooks/useText';
+
+export function ShiftMenu({ shift }: Pick<ShiftDetail, 'shift'>): ReactNode {
+  const t = useText();
+  const navigate = useNavigate();
+  const now = useNow(MINUTE);
+  const { id: shiftId, eventId } = shift;
+  const started = !shift.draft && now >= spanOf(shift).start;
+  return (
+    <>
+      <Menu>
+        {started && !getStaffingBlocker(shift, now) && (
+          <MenuRow
+            icon="radio"
+            tone="green"
+            title={t('shifts.watchLive')}
+            onPress={() => navigate('Live', { eventId })}
+          />
+        )}
+        {started && (
+          <MenuRow
+            icon="clock"
+            tone="amber"
+            title={t('shifts.timesheet')}
+            onPress={() => navigate('Timesheets', { shiftId })}
+          />
+        )}
+        <MenuRow
+          icon="star"
+          tone="violet"
+          title={t('common.event')}
+          hint={shift.eventName}
+          onPress={() => navigate('Event', { eventId })}
+        />
+      </Menu>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ShiftSummary } from '@salver/core/api/routes/shared';
+import type { ReactNode } from 'react';
+import { Card, InfoLine, Row, space, Stack, Text, type Tone, joinParts } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useShiftFormat } from './useShiftFormat';
+
+interface ShiftSummaryCardProps {
+  shift: ShiftSummary;
+  venueName: string;
+  tone: Tone;
+  badge: ReactNode;
+  /** Additional `InfoLine` elements. */
+  lines?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The job title, event, times and venue of a shift. */
+export function ShiftSummaryCard({
+  shift,
+  venueName,
+  tone,
+  badge,
+  lines,
+  children,
+}: ShiftSummaryCardProps): ReactNode {
+  const format = useFormat();
+  const { formatTitle, formatTimes, formatDuration } = useShiftFormat();
+  return (
+    <Card stripe={tone} label={formatTitle(shift)}>
+      <Row align="flex-start">
+        <Stack gap={0} grow>
+          <Text variant="header" heading={2}>
+            {shift.jobTitle}
+          </Text>
+          <Text tone="muted">{shift.eventName}</Text>
+        </Stack>
+        {badge}
+      </Row>
+      <Stack gap={space.sm}>
+        <InfoLine icon="calendar">{format.date(shift.date, 'long')}</InfoLine>
+        <InfoLine icon="clock">{joinParts(formatTimes(shift), formatDuration(shift))}</InfoLine>
+        <InfoLine icon="map-pin">{venueName}</InfoLine>
+        {lines}
+      </Stack>
+      {children}
+    </Card>
+  );
+}
