@@ -2,6 +2,7 @@ import { notices } from '@salver/core/locales/es/notices';
 import { problems, refusals } from '@salver/core/locales/es/refusals/index';
 import { spokenLanguages } from '@salver/core/locales/es/spokenLanguages';
 import { access } from './access';
+import { agency } from './agency';
 import { attendance } from './attendance';
 import { calendar } from './calendar';
 import { chat } from './chat';
@@ -21,10 +22,12 @@ import { settings } from './settings';
 import { shell } from './shell';
 import { shifts } from './shifts';
 import { staffImport } from './staffImport';
+import { systemStatus } from './systemStatus';
 import { timesheets } from './timesheets';
 
 export const catalogue = {
   access,
+  agency,
   attendance,
   calendar,
   chat,
@@ -44,6 +47,7 @@ export const catalogue = {
   shell,
   shifts,
   staffImport,
+  systemStatus,
   timesheets,
   notices,
   problems,

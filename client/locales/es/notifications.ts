@@ -1,3 +1,72 @@
 import type { notifications as en } from '../en/notifications';
 
-export const notifications: typeof en = {};
+export const notifications: typeof en = {
+  title: 'Notificaciones',
+  unread: 'Sin leer',
+  all: 'Todas',
+  filter: 'Mostrar',
+  markAllRead: 'Marcar todas como leídas',
+  emptyTitle: 'Aún no hay notificaciones',
+  emptyWorker: 'Aquí llegan las ofertas, los cambios y los recordatorios.',
+  emptyOrganiser: 'Aquí llegan los turnos cubiertos, las bajas y las ausencias.',
+  allReadTitle: 'Estás al día',
+  choices: {
+    title: 'Avisos por correo',
+    hint: 'Tu dirección y lo que se envía a ella',
+    consent: 'Recibir avisos por correo',
+    consentHint: 'La campana de Salver los muestra todos igualmente.',
+    topics: 'Avisarme de',
+    mailOff: 'Este servidor no envía correo, así que los avisos solo aparecen en Salver.',
+  },
+  topics: {
+    offers: 'Ofertas y asignaciones',
+    openShifts: 'Turnos abiertos',
+    changes: 'Cambios de hora o lugar',
+    cancellations: 'Cancelaciones',
+    reminders: 'Recordatorios',
+    hours: 'Correcciones de mis horas',
+    pay: 'Nóminas y pagos',
+    filled: 'Turnos cubiertos',
+    declines: 'Ofertas rechazadas y caducadas',
+    withdrawals: 'Bajas de turnos',
+    gaps: 'Turnos sin más candidatos',
+    attendance: 'Ausencias y horas reclamadas',
+    team: 'Nuevos miembros y solicitudes de eliminación',
+  },
+  contact: {
+    title: 'Correo electrónico',
+    none: 'Añádelo para saber de tus turnos con Salver cerrado.',
+    confirmed: 'Confirmado',
+    unconfirmed: 'Sin confirmar',
+    unconfirmedHint: 'No se envía nada aquí hasta que lo confirmes.',
+    add: 'Añadir dirección',
+    confirm: 'Confirmar dirección',
+    removeQuestion: '¿Quitar tu dirección?',
+    removeMessage: 'Solo verás los avisos cuando abras Salver.',
+  },
+  feed: {
+    title: 'Suscripción de calendario',
+    hint: 'Mira Salver en tu propio calendario',
+    offTitle: 'Salver en tu propio calendario',
+    worker:
+      'Tus turnos confirmados aparecen en el Calendario de Apple, Google Calendar u Outlook, con un aviso 2 horas antes.',
+    organiser:
+      'Cada día de cada evento aparece en el Calendario de Apple, Google Calendar u Outlook, con el número de confirmados.',
+    turnOn: 'Crear mi enlace',
+    link: 'Tu enlace privado',
+    linkHint: 'Quien lo tenga puede ver este calendario.',
+    subscribe: 'Añadir a mi app de calendario',
+    noCalendarApp: 'Ninguna app abre aquí enlaces de calendario. Copia el enlace.',
+    instructions: 'O pega el enlace',
+    google: 'Google Calendar, en un ordenador: Otros calendarios, +, Desde URL.',
+    outlook: 'Outlook: Agregar calendario, Suscribirse desde la web.',
+    delay:
+      'Las apps de calendario pueden tardar hasta un día en mostrar un cambio. Salver siempre está al día.',
+    renew: 'Crear otro enlace',
+    renewQuestion: '¿Sustituir tu enlace?',
+    turnOff: 'Desactivar',
+    turnOffQuestion: '¿Desactivar la suscripción?',
+    revokeMessage:
+      'El enlace actual deja de servir y los calendarios que lo usan dejan de actualizarse.',
+  },
+};

@@ -1,3 +1,72 @@
 import type { notifications as en } from '../en/notifications';
 
-export const notifications: typeof en = {};
+export const notifications: typeof en = {
+  title: 'Notifiche',
+  unread: 'Da leggere',
+  all: 'Tutte',
+  filter: 'Mostra',
+  markAllRead: 'Segna tutte come lette',
+  emptyTitle: 'Ancora nessuna notifica',
+  emptyWorker: 'Qui arrivano offerte, modifiche e promemoria.',
+  emptyOrganiser: 'Qui arrivano turni coperti, rinunce e assenze.',
+  allReadTitle: 'Hai letto tutto',
+  choices: {
+    title: 'Notifiche via e-mail',
+    hint: 'Il tuo indirizzo e cosa ricevi',
+    consent: 'Ricevi le notifiche via e-mail',
+    consentHint: 'La campanella di Salver le mostra comunque tutte.',
+    topics: 'Avvisami di',
+    mailOff: 'Questo server non invia e-mail, quindi le notifiche compaiono solo in Salver.',
+  },
+  topics: {
+    offers: 'Offerte e assegnazioni',
+    openShifts: 'Turni aperti',
+    changes: 'Cambi di orario o sede',
+    cancellations: 'Annullamenti',
+    reminders: 'Promemoria',
+    hours: 'Correzioni alle mie ore',
+    pay: 'Cedolini e pagamenti',
+    filled: 'Turni coperti',
+    declines: 'Offerte rifiutate e scadute',
+    withdrawals: 'Rinunce',
+    gaps: 'Turni senza altri candidati',
+    attendance: 'Assenze e ore contestate',
+    team: 'Nuovi membri e richieste di cancellazione',
+  },
+  contact: {
+    title: 'Indirizzo e-mail',
+    none: 'Aggiungilo per sapere dei turni anche con Salver chiuso.',
+    confirmed: 'Confermato',
+    unconfirmed: 'Non confermato',
+    unconfirmedHint: 'Non inviamo nulla finché non lo confermi.',
+    add: 'Aggiungi indirizzo',
+    confirm: 'Conferma indirizzo',
+    removeQuestion: 'Rimuovere il tuo indirizzo?',
+    removeMessage: 'Vedrai le notifiche solo quando apri Salver.',
+  },
+  feed: {
+    title: 'Abbonamento al calendario',
+    hint: 'Vedi Salver nel tuo calendario',
+    offTitle: 'Salver nel tuo calendario',
+    worker:
+      'I tuoi turni confermati compaiono in Calendario di Apple, Google Calendar o Outlook, con un promemoria 2 ore prima.',
+    organiser:
+      'Ogni giorno di ogni evento compare in Calendario di Apple, Google Calendar o Outlook, con il numero dei confermati.',
+    turnOn: 'Crea il mio link',
+    link: 'Il tuo link privato',
+    linkHint: 'Chiunque lo abbia può vedere questo calendario.',
+    subscribe: 'Aggiungi alla mia app calendario',
+    noCalendarApp: 'Nessuna app qui apre i link di calendario. Copia il link.',
+    instructions: 'Oppure incolla il link',
+    google: 'Google Calendar, da computer: Altri calendari, +, Da URL.',
+    outlook: 'Outlook: Aggiungi calendario, Sottoscrivi dal Web.',
+    delay:
+      'Le app calendario possono impiegare fino a un giorno a mostrare una modifica. Salver è sempre aggiornato.',
+    renew: 'Crea un nuovo link',
+    renewQuestion: 'Sostituire il tuo link?',
+    turnOff: 'Disattiva',
+    turnOffQuestion: 'Disattivare l’abbonamento?',
+    revokeMessage:
+      'Il link attuale smette di funzionare e i calendari che lo usano non si aggiornano più.',
+  },
+};

@@ -1,0 +1,33 @@
+import type { agency as en } from '../en/agency';
+
+export const agency: typeof en = {
+  title: 'Dati dell’agenzia',
+  hint: 'Nome, valuta, fuso orario e dati fiscali',
+  general: 'Generale',
+  name: 'Nome dell’agenzia',
+  country: 'Paese',
+  currency: 'Valuta',
+  currencyQuestion: 'Cambiare la valuta in {{currency}}?',
+  currencyMessage: 'Tariffe e importi mantengono le loro cifre. Non viene convertito nulla.',
+  timeZone: 'Fuso orario',
+  legal: 'Dati fiscali',
+  legalHint: 'Compaiono su cedolini, ricevute e report.',
+  legalName: 'Ragione sociale',
+  address: 'Indirizzo',
+  taxNumber: 'Partita IVA o codice fiscale',
+  attendance: {
+    title: 'Regole di timbratura',
+    hint: 'Raggio, tolleranza e posizione',
+    checkIn: 'Timbratura di entrata',
+    radius: 'Raggio di timbratura',
+    radiusHint: 'Quanto vicino alla sede bisogna essere. Una sede può avere il suo raggio.',
+    grace: 'Tolleranza per il ritardo',
+    graceHint: 'Per un turno alle {{start}}, timbrare dopo le {{limit}} è ritardo.',
+    tracking: 'Posizione durante il turno',
+    trackingHint: 'Solo con il consenso del lavoratore e mai dopo l’uscita.',
+    continuous: 'Ogni 2 minuti',
+    continuousHint: 'La mappa live segue chi ha timbrato',
+    punches: 'Solo all’entrata e all’uscita',
+    punchesHint: 'Nel mezzo non si rileva la posizione',
+  },
+};
