@@ -8,14 +8,15 @@ import { JobTitleSheet } from './JobTitleSheet';
 import { useRateText } from './useRateText';
 
 /** A form select whose value is a job title id. A manager can also create a title from it. */
-export function JobTitleField<Values extends FieldValues>(
-  props: FormFieldProps<Values>,
-): ReactNode {
+export function JobTitleField<Values extends FieldValues>({
+  label,
+  ...field
+}: FormFieldProps<Values> & { label?: string }): ReactNode {
   const t = useText();
   const formatRate = useRateText();
   const canCreate = useCan('manage');
   const [isCreating, setIsCreating] = useState(false);
-  const { value, onChange, error } = useFormField<string | null, Values>(props);
+  const { value, onChange, error } = useFormField<string | null, Values>(field);
   const jobTitles = useRead('GET /job-titles').data?.jobTitles;
   const options = (jobTitles ?? [])
     .filter(({ id, archived }) => !archived || id === value)
@@ -29,7 +30,7 @@ export function JobTitleField<Values extends FieldValues>(
   return (
     <Stack gap={0}>
       <Select
-        label={t('common.jobTitle')}
+        label={label ?? t('common.jobTitle')}
         icon="briefcase"
         hint={needsManager ? t('payroll.jobTitles.askManager') : undefined}
         {...{ options, value, onChange, error }}
