@@ -6,16 +6,10 @@ import { acrossAgencies } from './database/acrossAgencies';
 import type { Database } from './database/connect';
 import { agencyTransaction } from './database/transaction';
 import type { Feature } from './feature';
+import { findMembership } from './membership';
 import { roomsOf } from './realtime/audience';
 import type { FanOut } from './realtime/fanOut';
-import {
-  CALLER_COLUMNS,
-  type Agency,
-  type AgencyScope,
-  type MemberScope,
-  type OpenScope,
-  type SignedIn,
-} from './scope';
+import type { Agency, AgencyScope, MemberScope, OpenScope, SignedIn } from './scope';
 
 export interface RuntimeParts extends Pick<OpenScope, 'settings' | 'stopping'> {
   database: Database;
@@ -124,19 +118,14 @@ export function createRuntime(parts: RuntimeParts): Runtime {
     requireSession: (signedIn) => requireSession(database, signedIn),
     asMember: (signedIn, agencyId, permission, work) =>
       transact(agencyId, async (db, scopeFor) => {
-        const member = await db
-          .selectFrom('members')
-          .select(CALLER_COLUMNS)
-          .where('accountId', '=', (eb) =>
-            eb.selectFrom('sessions').select('accountId').where('id', '=', signedIn.sessionId),
-          )
-          .executeTakeFirst();
-        if (!member) {
+        const membership = await findMembership(db, signedIn.sessionId);
+        if (!membership) {
           await requireSession(db, signedIn);
           throw new Refusal('not_found');
         }
+        const { member, agency } = membership;
         if (!can(member, permission)) throw new Refusal('forbidden');
-        return work(Object.assign(scopeFor(await readAgency(db)), signedIn, { member }));
+        return work(Object.assign(scopeFor(agency), signedIn, { member }));
       }),
     async settled() {
       while (background.size > 0) await Promise.all(background);

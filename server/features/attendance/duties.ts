@@ -4,7 +4,7 @@ import { DAY, toIso } from '@salver/core/rules/time';
 import { isAnyOf } from '../../platform/database/sql';
 import type { MemberScope } from '../../platform/scope';
 import { shiftSummaries } from '../calendar/shiftSummaries';
-import { POSTING_COLUMNS, punchIdsBy, recordOf, venueInForce } from './records';
+import { POSTING_COLUMNS, punchIdsBy, recordOf, selectVenueJson } from './records';
 
 /** How long a shift stays among the duties, so that a forgotten check-out can still be made. */
 const LOOK_BACK = 7 * DAY;
@@ -26,7 +26,7 @@ export async function dutiesOf(scope: MemberScope): Promise<ResponseOf<'GET /dut
     .selectFrom('events')
     .innerJoin('venues', 'venues.id', 'events.venueId')
     .select(['events.id', 'dressCode', 'meetingPoint', 'events.contact', 'events.notes'])
-    .select(venueInForce(agency).as('venue'))
+    .select(selectVenueJson(agency).as('venue'))
     .where(isAnyOf('events.id', unique(rows.map(({ eventId }) => eventId))))
     .execute();
   return {

@@ -5,12 +5,13 @@ import { isSkewed, whereabouts } from '@salver/core/rules/checkIn';
 import type { Punch, PunchOutcome } from '@salver/core/rules/punches';
 import { MINUTE, toInstant, toIso, type Instant } from '@salver/core/rules/time';
 import { sql } from 'kysely';
+import { prepareQuery, type CreatePlaceholder } from '../../platform/database/preparedQuery';
 import type { MemberScope } from '../../platform/scope';
 import { notifyThoseWho } from '../notices/notify';
 import { dropPingsAfterCheckOut } from './pings';
 import { checkInPosition } from './records';
 import { saveRecords, type RecordToSave } from './saveRecords';
-import { situationsOf, type PlacedSituation } from './situations';
+import { loadSituations, type StoredSituation } from './situations';
 
 /** A record that is older than this when it is sent has waited, whatever the device says. */
 const SENT_AT_ONCE = MINUTE;
@@ -26,48 +27,74 @@ export function readStamp(stamp: Stamp, now: Instant): Pick<Punch, 'at' | 'offli
   };
 }
 
-/**
- * Locks the workers and logs the punch on each assignment. It returns what the punch meets on
- * those that had not had it before.
- */
-export async function receivePunch(
-  scope: MemberScope,
-  id: string,
-  punch: Punch,
-  assignmentIds: string[],
-): Promise<PlacedSituation[]> {
-  const { db, member, now } = scope;
-  const { rows } = await sql<{ assignmentId: string; memberId: string; fresh: boolean }>`
-    with punched as (
+interface PunchParams {
+  punchId: string;
+  assignmentIds: string[];
+  direction: Punch['direction'];
+  at: string;
+  lat: number | undefined;
+  lng: number | undefined;
+  recordedBy: string;
+  byOrganiser: boolean;
+  receivedAt: string;
+}
+
+/** The subselect hides the length of `assignmentIds`, so that PostgreSQL reuses one generic plan. */
+const insertPunches = prepareQuery('insert_punches', (db, param: CreatePlaceholder<PunchParams>) =>
+  sql<{ assignmentId: string; memberId: string; isNew: boolean }>`
+    with targets as (
       select assignments.id, member_id
       from assignments join members on members.id = member_id
-      where assignments.id = any(${assignmentIds}::uuid[])
-        and (${punch.byOrganiser ?? false} or member_id = ${member.id})
+      where assignments.id = any((select ${param('assignmentIds')}::uuid[])::uuid[])
+        and ((select ${param('byOrganiser')}::boolean) or member_id = ${param('recordedBy')})
       order by member_id
       for no key update of members
-    ), logged as (
+    ), inserted as (
       insert into punches (id, assignment_id, direction, at, lat, lng, recorded_by, received_at)
-      select ${id}, punched.id, ${punch.direction}, ${toIso(punch.at)},
-        ${punch.fix?.lat}, ${punch.fix?.lng}, ${member.id}, ${toIso(now)}
-      from punched
+      select ${param('punchId')}, targets.id, ${param('direction')}, ${param('at')},
+        ${param('lat')}, ${param('lng')}, ${param('recordedBy')}, ${param('receivedAt')}
+      from targets
       on conflict do nothing
       returning assignment_id
     )
-    select id as assignment_id, member_id, id in (select assignment_id from logged) as fresh
-    from punched`.execute(db);
+    select id as assignment_id, member_id, id in (select assignment_id from inserted) as is_new
+    from targets`.compile(db),
+);
+
+/**
+ * Locks the members of `assignmentIds` and stores the punch for each assignment. Returns the
+ * situations of the assignments that did not already have a punch with `punchId`.
+ */
+export async function receivePunch(
+  scope: MemberScope,
+  punchId: string,
+  punch: Punch,
+  assignmentIds: string[],
+): Promise<StoredSituation[]> {
+  const rows = await insertPunches(scope.db, {
+    punchId,
+    assignmentIds,
+    direction: punch.direction,
+    at: toIso(punch.at),
+    lat: punch.fix?.lat,
+    lng: punch.fix?.lng,
+    recordedBy: scope.member.id,
+    byOrganiser: punch.byOrganiser ?? false,
+    receivedAt: toIso(scope.now),
+  });
   if (rows.length < unique(assignmentIds).length) throw new Refusal('not_found');
-  const fresh = rows.filter((row) => row.fresh);
-  return fresh.length > 0 ? situationsOf(scope, fresh) : [];
+  const newRows = rows.filter((row) => row.isNew);
+  return newRows.length > 0 ? loadSituations(scope, newRows) : [];
 }
 
 export interface Applied {
-  situation: PlacedSituation;
+  situation: StoredSituation;
   outcome: PunchOutcome;
 }
 
-function rowOf({ member }: MemberScope, punch: Punch, applied: Applied): RecordToSave {
+function buildRow({ member }: MemberScope, punch: Punch, applied: Applied): RecordToSave {
   const { situation, outcome } = applied;
-  const row = { ...situation.place, ...outcome.record };
+  const row = { ...situation.row, ...outcome.record };
   if (!outcome.taken) return row;
   const { fix } = punch;
   const usable = fix && whereabouts(fix, situation.booking.venue).side !== 'unclear';
@@ -86,10 +113,10 @@ export async function storeOutcomes(
 ): Promise<void> {
   const closedElsewhere = applied.flatMap(({ situation, outcome }) =>
     situation.elsewhere && outcome.elsewhere
-      ? [{ ...situation.elsewhere.place, ...outcome.elsewhere }]
+      ? [{ ...situation.elsewhere.row, ...outcome.elsewhere }]
       : [],
   );
-  const rows = applied.map((one) => rowOf(scope, punch, one));
+  const rows = applied.map((one) => buildRow(scope, punch, one));
   await saveRecords(scope, closedElsewhere);
   await saveRecords(scope, rows);
 

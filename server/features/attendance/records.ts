@@ -3,7 +3,6 @@ import type { ShiftVenue } from '@salver/core/api/routes/shared';
 import type { AttendanceRecord } from '@salver/core/rules/punches';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Attendances } from '../../platform/database/tables';
-import type { Agency } from '../../platform/scope';
 
 const RECORD_FIELDS = [
   'status',
@@ -42,8 +41,12 @@ export function recordOf(row: {
   return { ...fields, corrected: correctedAt !== null } as AttendanceRecord;
 }
 
-/** The venue of a query that joins `venues`, with the radius that is in force there. */
-export const venueInForce = ({ checkInRadiusM }: Agency): RawBuilder<ShiftVenue> =>
+/** Selects the joined `venues` row as JSON. `checkInRadiusM` applies if it has no radius. */
+export const selectVenueJson = ({
+  checkInRadiusM,
+}: {
+  checkInRadiusM: number | RawBuilder<number>;
+}): RawBuilder<ShiftVenue> =>
   sql`json_build_object(
     'id', venues.id, 'name', venues.name, 'address', venues.address,
     'lat', venues.lat, 'lng', venues.lng, 'timeZone', venues.time_zone,

@@ -13,7 +13,7 @@ export async function rollCall(scope: MemberScope, body: RollCall): Promise<void
   const { direction, scheduled } = body;
   const punch = { direction, fix: null, byOrganiser: true, ...readStamp(body, scope.now) };
   const situations = await receivePunch(scope, body.id, punch, body.assignmentIds);
-  const memberIds = unique(situations.map(({ place }) => place.memberId));
+  const memberIds = unique(situations.map(({ row }) => row.memberId));
   if (direction === 'in' && memberIds.length < situations.length) {
     throw new Refusal('two_shifts_at_once');
   }
@@ -32,10 +32,10 @@ export async function rollCall(scope: MemberScope, body: RollCall): Promise<void
     scope,
     applied
       .filter(({ outcome }) => outcome.taken)
-      .map(({ situation: { place, booking }, outcome: { record } }) => ({
+      .map(({ situation: { row, booking }, outcome: { record } }) => ({
         action: `roll_call_${direction}`,
-        memberId: place.memberId,
-        subjectId: place.shiftId,
+        memberId: row.memberId,
+        subjectId: row.shiftId,
         facts: {
           recordedAt: (direction === 'out' && record.checkOutAt) || record.checkInAt,
           timeZone: booking.venue.timeZone,

@@ -1,10 +1,11 @@
 import type { AttendanceRecord } from '@salver/core/rules/punches';
 import { sql } from 'kysely';
+import { prepareQuery, type CreatePlaceholder } from '../../platform/database/preparedQuery';
 import { json } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
-import type { Origins, Place } from './situations';
+import type { Origins, AttendanceIds } from './situations';
 
-export type RecordToSave = Place & Origins & AttendanceRecord;
+export type RecordToSave = AttendanceIds & Origins & AttendanceRecord;
 
 /** The columns that a punch may write, with their types. */
 const WRITTEN = {
@@ -38,11 +39,19 @@ const typed = sql.raw(
     .join(),
 );
 
+const upsertAttendances = prepareQuery(
+  'upsert_attendances',
+  (db, param: CreatePlaceholder<{ rowsJson: string }>) =>
+    sql`
+    insert into attendances (${columns})
+    select * from json_to_recordset(${param('rowsJson')}) as saved (${typed})
+    on conflict (assignment_id) do update set (${columns}) = (${excluded})`.compile(db),
+);
+
 export async function saveRecords({ db }: AgencyScope, records: RecordToSave[]): Promise<void> {
   if (records.length === 0) return;
-  const rows = records.map((record) => Object.fromEntries(fields.map((f) => [f, record[f]])));
-  await sql`
-    insert into attendances (${columns})
-    select * from json_to_recordset(${json(rows)}) as saved (${typed})
-    on conflict (assignment_id) do update set (${columns}) = (${excluded})`.execute(db);
+  const rows = records.map((record) =>
+    Object.fromEntries(fields.map((field) => [field, record[field]])),
+  );
+  await upsertAttendances(db, { rowsJson: json(rows) });
 }

@@ -2,12 +2,13 @@ import { unique } from '@salver/core/collections';
 import { counts } from '@salver/core/rules/presence';
 import type { Situation } from '@salver/core/rules/punches';
 import { sql, type Selectable } from 'kysely';
+import { prepareQuery, type CreatePlaceholder } from '../../platform/database/preparedQuery';
 import type { Attendances } from '../../platform/database/tables';
 import type { AgencyScope } from '../../platform/scope';
 import { isDayLocked } from '../payroll/lock';
-import { POSTING_COLUMNS, recordOf, venueInForce } from './records';
+import { POSTING_COLUMNS, recordOf, selectVenueJson } from './records';
 
-export interface Place {
+export interface AttendanceIds {
   assignmentId: string;
   shiftId: string;
   memberId: string;
@@ -24,85 +25,106 @@ const ORIGINS = [
 /** Where the check-in and check-out were made, and by which organiser if not by the worker. */
 export type Origins = Pick<Selectable<Attendances>, (typeof ORIGINS)[number]>;
 
-export interface PlacedSituation extends Situation {
-  place: Place & Origins;
-  elsewhere?: NonNullable<Situation['elsewhere']> & { place: Place & Origins };
+export interface StoredSituation extends Situation {
+  row: AttendanceIds & Origins;
+  elsewhere?: NonNullable<Situation['elsewhere']> & { row: AttendanceIds & Origins };
 }
 
-async function lockedDays(scope: AgencyScope, dates: string[]): Promise<Set<string>> {
-  const locked = new Set<string>();
-  for (const date of unique(dates)) if (await isDayLocked(scope, date)) locked.add(date);
-  return locked;
+async function getLockedDates(scope: AgencyScope, dates: string[]): Promise<Set<string>> {
+  const lockedDates = new Set<string>();
+  for (const date of unique(dates)) {
+    if (await isDayLocked(scope, date)) lockedDates.add(date);
+  }
+  return lockedDates;
 }
 
-/** What a punch meets on each of these assignments, whose workers the caller has locked. */
-export async function situationsOf(
-  scope: AgencyScope,
-  punched: Pick<Place, 'assignmentId' | 'memberId'>[],
-): Promise<PlacedSituation[]> {
-  const { db, agency } = scope;
-  const wanted = new Set(punched.map(({ assignmentId }) => assignmentId));
-  const memberIds = punched.map(({ memberId }) => memberId);
-  const rows = await db
-    .selectFrom('assignments')
-    .innerJoin('shifts', 'shifts.id', 'assignments.shiftId')
-    .innerJoin('events', 'events.id', 'shifts.eventId')
-    .innerJoin('venues', 'venues.id', 'events.venueId')
-    .leftJoinLateral(
-      (eb) =>
-        eb
-          .selectFrom('attendances')
-          .selectAll('attendances')
-          .whereRef('assignmentId', '=', 'assignments.id')
-          .forNoKeyUpdate()
-          .as('attendances'),
-      (join) => join.onTrue(),
-    )
-    .select(POSTING_COLUMNS)
-    .select(ORIGINS)
-    .select([
-      'assignments.shiftId',
-      'assignments.memberId',
-      'shifts.date',
-      'shifts.startsAt',
-      'shifts.endsAt',
-      sql<boolean>`shifts.cancelled_at is not null`.as('cancelled'),
-      venueInForce(agency).as('venue'),
-    ])
-    .where(
-      sql<boolean>`assignments.id = any(${[...wanted]}::uuid[] || array(
+interface SituationParams {
+  assignmentIds: string[];
+  memberIds: string[];
+  checkInRadiusM: number;
+}
+
+/**
+ * Selects `assignmentIds` and the open attendances of `memberIds`. The subselect hides the length of
+ * `memberIds` from the planner, so that PostgreSQL reuses one generic plan.
+ */
+const selectSituationRows = prepareQuery(
+  'select_situations',
+  (db, param: CreatePlaceholder<SituationParams>) =>
+    db
+      .selectFrom('assignments')
+      .innerJoin('shifts', 'shifts.id', 'assignments.shiftId')
+      .innerJoin('events', 'events.id', 'shifts.eventId')
+      .innerJoin('venues', 'venues.id', 'events.venueId')
+      .leftJoinLateral(
+        (eb) =>
+          eb
+            .selectFrom('attendances')
+            .selectAll('attendances')
+            .whereRef('assignmentId', '=', 'assignments.id')
+            .forNoKeyUpdate()
+            .as('attendances'),
+        (join) => join.onTrue(),
+      )
+      .select(POSTING_COLUMNS)
+      .select(ORIGINS)
+      .select([
+        'assignments.shiftId',
+        'assignments.memberId',
+        'shifts.date',
+        'shifts.startsAt',
+        'shifts.endsAt',
+        sql<boolean>`shifts.cancelled_at is not null`.as('cancelled'),
+        selectVenueJson({ checkInRadiusM: param('checkInRadiusM') }).as('venue'),
+      ])
+      .where(
+        sql<boolean>`assignments.id = any(${param('assignmentIds')}::uuid[] || array(
         select assignment_id from attendances
-        where status = 'open' and member_id = any(${memberIds}::uuid[])))`,
-    )
-    .execute();
+        where status = 'open' and member_id = any((select ${param('memberIds')}::uuid[])::uuid[])))`,
+      )
+      .compile(),
+);
 
-  const all = rows.map((row) => ({
-    place: row,
+/** Loads the state that a punch applies to for each of `targets`. The caller locks their members. */
+export async function loadSituations(
+  scope: AgencyScope,
+  targets: Pick<AttendanceIds, 'assignmentId' | 'memberId'>[],
+): Promise<StoredSituation[]> {
+  const { db, agency } = scope;
+  const assignmentIds = new Set(targets.map(({ assignmentId }) => assignmentId));
+  const rows = await selectSituationRows(db, {
+    assignmentIds: [...assignmentIds],
+    memberIds: targets.map(({ memberId }) => memberId),
+    checkInRadiusM: agency.checkInRadiusM,
+  });
+
+  const situations = rows.map((row) => ({
+    row,
     booking: { ...row, graceMin: agency.lateGraceMin },
     record: recordOf(row),
   }));
   const openByMember = new Map(
-    all.flatMap(({ place, booking, record }) =>
-      record?.status === 'open'
-        ? [[place.memberId, { place, record, endsAt: booking.endsAt }]]
-        : [],
+    situations.flatMap(({ row, booking, record }) =>
+      record?.status === 'open' ? [[row.memberId, { row, record, endsAt: booking.endsAt }]] : [],
     ),
   );
-  // Only these rows could be changed by a punch but for the lock.
-  const changeable = all.filter(({ record }) => record && (record.outAutomatic || !counts(record)));
-  const locked = await lockedDays(
+  // The payroll lock matters only for records that a punch could otherwise change.
+  const changeable = situations.filter(
+    ({ record }) => record && (record.outAutomatic || !counts(record)),
+  );
+  const lockedDates = await getLockedDates(
     scope,
     changeable.map(({ booking }) => booking.date),
   );
 
-  return all
-    .filter(({ place }) => wanted.has(place.assignmentId))
+  return situations
+    .filter(({ row }) => assignmentIds.has(row.assignmentId))
     .map((situation) => {
-      const open = openByMember.get(situation.place.memberId);
+      const open = openByMember.get(situation.row.memberId);
       return {
         ...situation,
-        locked: locked.has(situation.booking.date),
-        elsewhere: open?.place === situation.place ? undefined : open,
+        locked: lockedDates.has(situation.booking.date),
+        elsewhere: open?.row === situation.row ? undefined : open,
       };
     });
 }

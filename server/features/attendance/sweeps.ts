@@ -7,7 +7,7 @@ import { isAnyOf } from '../../platform/database/sql';
 import type { Sweep } from '../../platform/feature';
 import { notify } from '../notices/notify';
 import { saveRecords } from './saveRecords';
-import { situationsOf } from './situations';
+import { loadSituations } from './situations';
 
 const openAfterEnd = (db: Database, now: Instant, overdueBy: number) =>
   db
@@ -22,11 +22,11 @@ export const autoClose: Sweep = {
   due: (db, now) => openAfterEnd(db, now, AUTO_CLOSE_AFTER),
   async run(scope) {
     const overdue = await openAfterEnd(scope.db, scope.now, AUTO_CLOSE_AFTER).execute();
-    const situations = await situationsOf(scope, overdue);
+    const situations = await loadSituations(scope, overdue);
     await saveRecords(
       scope,
-      situations.flatMap(({ place, booking, record }) =>
-        record ? [{ ...place, ...recordAt(record, booking, scope.now) }] : [],
+      situations.flatMap(({ row, booking, record }) =>
+        record ? [{ ...row, ...recordAt(record, booking, scope.now) }] : [],
       ),
     );
     scope.touch({ organisers: true, memberIds: overdue.map(({ memberId }) => memberId) });

@@ -12,7 +12,7 @@ import {
   POSTING_COLUMNS,
   punchIdsBy,
   recordOf,
-  venueInForce,
+  selectVenueJson,
 } from '../attendance/records';
 
 /** The shifts on which somebody may be checked in at some time of the agency's day. */
@@ -32,7 +32,7 @@ function shiftsOn({ db, agency }: MemberScope, date: LocalDate) {
         'events.name as eventName',
         'jobTitles.name as jobTitle',
         sql<boolean>`shifts.cancelled_at is not null`.as('cancelled'),
-        venueInForce(agency).as('venue'),
+        selectVenueJson(agency).as('venue'),
       ])
       // For the index. A venue's own date may be a day or two off the agency's.
       .where((eb) => eb.between('shifts.date', addDays(date, -3), addDays(date, 2)))

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { PreparedStatementClient } from './preparedQuery';
 import type { DB } from './tables';
 
 export type Database = Kysely<DB>;
@@ -21,10 +22,12 @@ export function openPool(connectionString: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
     types,
+    Client: PreparedStatementClient,
     max: POOL_SIZE,
     connectionTimeoutMillis: 30_000,
-    // Compiling a query takes longer than any of Salver's queries take to run.
-    options: '-c jit=off -c timezone=UTC',
+    // JIT compilation costs more than these queries do. The default random_page_cost of 4 assumes
+    // a spinning disk, and makes the planner scan tables where an index lookup is faster.
+    options: '-c jit=off -c random_page_cost=1.1 -c timezone=UTC',
   });
   // A lost connection fails the query that is using it, and the pool then replaces it.
   pool.on('error', () => undefined);
