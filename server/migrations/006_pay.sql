@@ -149,6 +149,8 @@ call isolate('pay_lines', 'select, insert');
 
 alter table attendances add query_answer text;
 create index attendances_unapproved on attendances (agency_id) where status <> 'approved';
+create index attendances_pending on attendances (agency_id)
+  where status = 'closed' or flags && '{claim,conflict,queried}';
 
 -- The lock on finalized pay. Whatever changes pay shares this advisory lock, and finalizing takes
 -- it alone, so a change lands either before the payslips are worked out or not at all.

@@ -13,8 +13,11 @@ export const refusals: typeof en.refusals = {
   payroll_changed: 'El total ha cambiado desde que lo viste. Revísalo y vuelve a intentarlo.',
   first_rate_stays: 'La primera tarifa de un puesto se puede cambiar, pero no quitar.',
   row_exists: 'Esta persona ya tiene una fila en este turno. Corrige esa.',
-  row_overlaps:
-    'Este horario se solapa con el tiempo aprobado de esta persona, de {{inAt}} a {{outAt}}.',
+  row_overlaps: 'Este horario se solapa con otra fila de esta persona. Corrige una de las dos.',
+  row_incomplete: 'Esta fila necesita antes una entrada y una salida.',
+  row_times_invalid: 'Este horario no puede ser correcto. Corrígelo primero.',
+  claim_not_about_distance: 'Esta reclamación no se debe a la distancia al lugar.',
+  query_pending: 'Ya has enviado una consulta. Un gerente te responderá.',
   row_not_approved: 'Esta fila no está aprobada.',
   claim_unsettled: 'Acepta primero esta reclamación.',
   already_settled: 'Alguien ya lo ha resuelto.',

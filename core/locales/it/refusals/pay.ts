@@ -15,7 +15,11 @@ export const refusals: typeof en.refusals = {
   first_rate_stays: 'La prima tariffa di una mansione si può cambiare, ma non rimuovere.',
   row_exists: 'Questa persona ha già una riga per questo turno. Correggi quella.',
   row_overlaps:
-    'Questi orari si sovrappongono al tempo approvato di questa persona, da {{inAt}} a {{outAt}}.',
+    'Questi orari si sovrappongono a un’altra riga di questa persona. Correggi una delle due.',
+  row_incomplete: 'A questa riga servono prima un’entrata e un’uscita.',
+  row_times_invalid: 'Questi orari non possono essere giusti. Prima correggili.',
+  claim_not_about_distance: 'Questa segnalazione non riguarda la distanza dalla sede.',
+  query_pending: 'Hai già inviato una segnalazione. Un responsabile ti risponderà.',
   row_not_approved: 'Questa riga non è approvata.',
   claim_unsettled: 'Prima accetta questa segnalazione.',
   already_settled: 'Qualcuno l’ha già risolto.',
