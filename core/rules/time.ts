@@ -45,6 +45,10 @@ export const overlaps = (a: Span, b: Span): boolean => a.start < b.end && b.star
 
 export const isTimeZone = (name: string): boolean => Boolean(moment.tz.zone(name)?.offsets);
 
+/** The IANA zones named Area/Location, in alphabetical order. */
+export const listTimeZones = (): string[] =>
+  moment.tz.names().filter((name) => name.includes('/') && !name.startsWith('Etc/'));
+
 function zoneNamed(name: string): moment.MomentZone {
   const zone = moment.tz.zone(name);
   if (!zone) throw new RangeError(`Unknown time zone: ${name}`);

@@ -1,4 +1,5 @@
 import type { Place } from '@salver/core/api/routes/places';
+import type { Venue } from '@salver/core/api/routes/venues';
 import type { Point } from '@salver/core/rules/geo';
 import { pastedPosition } from '@salver/core/rules/pastedPosition';
 import { useState, type ReactNode } from 'react';
@@ -16,7 +17,7 @@ import {
 import { useRead } from '@/hooks/useRead';
 import { useSend } from '@/hooks/useSend';
 import { useText } from '@/hooks/useText';
-import { PlaceResults, type Suggestion } from './PlaceResults';
+import { PlaceResults } from './PlaceResults';
 import { useOwnPosition } from './useOwnPosition';
 
 interface PlacePickerProps {
@@ -26,9 +27,11 @@ interface PlacePickerProps {
   /** `pin` is any way of giving a bare position, whose `label` is only the nearest town. */
   onChange(place: Place, source: 'search' | 'pin'): void;
   radiusM?: number;
-  /** Rows to list above the search's own, such as saved venues. */
-  suggest?(text: string): Suggestion[];
+  /** If set, the search also lists saved venues. */
+  onSelectVenue?(venue: Venue): void;
   error?: string;
+  /** Rendered while there is neither a search nor a value. */
+  children?: ReactNode;
 }
 
 /** Sets a position by search, by pasted coordinates or link, from the device, or with a pin. */
@@ -37,54 +40,58 @@ export function PlacePicker({
   value,
   onChange,
   radiusM,
-  suggest,
+  onSelectVenue,
   error,
+  children,
 }: PlacePickerProps): ReactNode {
   const t = useText();
   const send = useSend();
   const [text, setText] = useState('');
   const hasStreets = useRead('GET /places/coverage', {}, { throttleMs: Infinity }).data?.hasStreets;
-  const leadWithPin = purpose === 'venue' && hasStreets === false;
+  const lacksStreetData = purpose === 'venue' && hasStreets === false;
+  const isSearching = text.trim().length > 1;
 
-  const pin = useAction(async ({ lat, lng }: Point) => {
+  const dropPin = useAction(async ({ lat, lng }: Point) => {
     onChange(await send('POST /places/describe', { body: { lat, lng } }, { quiet: true }), 'pin');
     setText('');
   });
-  const locate = useOwnPosition(t(`places.${purpose}.whyPosition`), pin.run);
-  const choose = (place: Place): void => {
+  const locate = useOwnPosition(t(`places.${purpose}.whyPosition`), dropPin.run);
+  const selectPlace = (place: Place): void => {
     onChange(place, 'search');
     setText('');
   };
-  const type = (next: string): void => {
+  const handleTextChange = (next: string): void => {
     setText(next);
     // Half-typed coordinates are a position too, so only a paste is taken at once.
     const pasted = next.length > text.length + 1 && pastedPosition(next);
-    if (pasted) void pin.run(pasted);
+    if (pasted) void dropPin.run(pasted);
   };
 
   return (
     <Stack>
-      {leadWithPin && !value && <Banner icon="info" tone="blue" message={t('places.noStreets')} />}
+      {lacksStreetData && !value && (
+        <Banner icon="info" tone="blue" message={t('places.noStreets')} />
+      )}
       <SearchField
         label={t(`places.${purpose}.search`)}
-        placeholder={t(leadWithPin ? 'places.pasteOrTown' : `places.${purpose}.search`)}
+        placeholder={t(lacksStreetData ? 'places.pasteOrTown' : `places.${purpose}.search`)}
         value={text}
-        onChange={type}
+        onChange={handleTextChange}
         error={error}
       />
-      {text.trim().length > 1 && (
+      {isSearching && (
         <PlaceResults
           text={text}
-          suggestions={suggest?.(text) ?? []}
-          onPlace={choose}
-          onPoint={pin.run}
+          onSelectVenue={onSelectVenue}
+          onSelectPlace={selectPlace}
+          onSelectPoint={dropPin.run}
         />
       )}
       {value && (
         <VenueMap
           label={t('places.map')}
           venue={{ lat: value.lat, lng: value.lng, name: value.label, radiusM }}
-          onDrop={pin.run}
+          onDrop={dropPin.run}
           height={240}
         />
       )}
@@ -99,7 +106,7 @@ export function PlacePicker({
           icon="crosshair"
           variant="secondary"
           compact
-          busy={locate.busy || pin.busy}
+          busy={locate.busy || dropPin.busy}
           onPress={locate.run}
         />
       </Row>
@@ -112,6 +119,7 @@ export function PlacePicker({
           </Text>
         )
       )}
+      {!value && !isSearching && children}
     </Stack>
   );
 }

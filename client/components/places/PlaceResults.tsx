@@ -1,86 +1,99 @@
 import type { FoundPlace, Place } from '@salver/core/api/routes/places';
+import type { Venue } from '@salver/core/api/routes/venues';
 import type { Point } from '@salver/core/rules/geo';
 import { isLink, pastedPosition } from '@salver/core/rules/pastedPosition';
 import type { ReactNode } from 'react';
-import { Menu, MenuRow, Text, type IconName } from '@/components/ui';
+import { joinParts, Menu, MenuRow, space, Stack, Text, type IconName } from '@/components/ui';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useRead } from '@/hooks/useRead';
+import { useRead, type ReadOptions } from '@/hooks/useRead';
 import { useRefusalText } from '@/hooks/useRefusalText';
 import { useText } from '@/hooks/useText';
 
-export interface Suggestion {
-  key: string;
-  title: string;
-  hint?: string;
-  icon: IconName;
-  onPress(): void;
-}
-
-interface PlaceResultsProps {
+interface SearchResultsProps {
   text: string;
-  suggestions: Suggestion[];
-  onPlace(place: Place): void;
-  onPoint(point: Point): void;
+  onSelectVenue?(venue: Venue): void;
+  onSelectPlace(place: Place): void;
 }
 
-const LONGEST_SEARCH = 120;
+const MAX_QUERY_LENGTH = 120;
+const MAX_VENUE_RESULTS = 5;
+const SEARCH_OPTIONS: ReadOptions = { keep: 'never', holdPrevious: true, throttleMs: Infinity };
 const ICONS: Record<FoundPlace['kind'], IconName> = {
   town: 'map',
   street: 'navigation',
   address: 'map-pin',
 };
 
+/** The matches for `text`: the coordinates that it contains, or else the search results. */
 export function PlaceResults({
-  text,
-  suggestions,
-  onPlace,
-  onPoint,
-}: PlaceResultsProps): ReactNode {
+  onSelectPoint,
+  ...searchProps
+}: SearchResultsProps & { onSelectPoint(point: Point): void }): ReactNode {
   const t = useText();
-  const refusalText = useRefusalText();
-  const point = pastedPosition(text);
-  const searching = !point && !isLink(text);
-  const settled = useDebounced(text);
-  const read = useRead(
-    'GET /places',
-    { query: { text: settled.slice(0, LONGEST_SEARCH) } },
-    { skip: !searching, keep: 'never', holdPrevious: true, throttleMs: Infinity },
-  );
-
-  const rows: Suggestion[] = point
-    ? [
-        {
-          key: 'point',
-          title: t('places.usePosition'),
-          hint: `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`,
-          icon: 'crosshair',
-          onPress: () => onPoint(point),
-        },
-      ]
-    : [
-        ...suggestions,
-        ...(read.data?.places ?? []).map((place) => ({
-          key: `${place.label} ${place.lat} ${place.lng}`,
-          title: place.label,
-          hint: [t(`places.kinds.${place.kind}`), place.detail].filter(Boolean).join(' · '),
-          icon: ICONS[place.kind],
-          onPress: () => onPlace(place),
-        })),
-      ];
-  if (rows.length > 0) {
+  const point = pastedPosition(searchProps.text);
+  if (point) {
     return (
       <Menu>
-        {rows.map(({ key, ...row }) => (
-          <MenuRow key={key} tone="blue" {...row} />
-        ))}
+        <MenuRow
+          title={t('places.usePosition')}
+          hint={`${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`}
+          icon="crosshair"
+          tone="blue"
+          onPress={() => onSelectPoint(point)}
+        />
       </Menu>
     );
   }
-  if (read.refusal) return <Text tone="red">{refusalText(read.refusal)}</Text>;
-  if (!searching) return <Text tone="muted">{t('places.linkWithoutPosition')}</Text>;
+  if (isLink(searchProps.text)) return <Text tone="muted">{t('places.linkWithoutPosition')}</Text>;
+  return <SearchResults {...searchProps} />;
+}
+
+function SearchResults({ text, onSelectVenue, onSelectPlace }: SearchResultsProps): ReactNode {
+  const t = useText();
+  const getRefusalText = useRefusalText();
+  const debouncedText = useDebounced(text);
+  const search = debouncedText.slice(0, MAX_QUERY_LENGTH);
+  const placesRead = useRead('GET /places', { query: { text: search } }, SEARCH_OPTIONS);
+  const venuesRead = useRead(
+    'GET /venues',
+    { query: { search } },
+    { ...SEARCH_OPTIONS, skip: !onSelectVenue },
+  );
+  const places = placesRead.data?.places ?? [];
+  const venues = venuesRead.data?.venues.slice(0, MAX_VENUE_RESULTS) ?? [];
+
+  if (places.length + venues.length === 0) {
+    if (placesRead.refusal) return <Text tone="red">{getRefusalText(placesRead.refusal)}</Text>;
+    const isPending = placesRead.fetching || venuesRead.fetching || debouncedText !== text;
+    return <Text tone="muted">{t(isPending ? 'places.searching' : 'places.nothingFound')}</Text>;
+  }
   return (
-    <Text tone="muted">
-      {t(read.fetching || settled !== text ? 'places.searching' : 'places.nothingFound')}
-    </Text>
+    <Stack gap={space.xs}>
+      <Menu>
+        {venues.map((venue) => (
+          <MenuRow
+            key={venue.id}
+            title={venue.name}
+            hint={joinParts(t('places.kinds.venue'), venue.address, venue.clientName)}
+            icon="bookmark"
+            tone="green"
+            onPress={() => onSelectVenue?.(venue)}
+          />
+        ))}
+        {places.map((place) => (
+          <MenuRow
+            key={`${place.label} ${place.lat} ${place.lng}`}
+            title={place.label}
+            hint={joinParts(t(`places.kinds.${place.kind}`), place.detail)}
+            icon={ICONS[place.kind]}
+            tone="blue"
+            onPress={() => onSelectPlace(place)}
+          />
+        ))}
+      </Menu>
+      <Text variant="caption" tone="muted">
+        {t('places.credits')}
+      </Text>
+    </Stack>
   );
 }

@@ -11,13 +11,14 @@ export const places = {
   pasteOrTown: 'Map link, coordinates or town',
   noStreets:
     'Street addresses are not loaded on this server. Paste a map link or coordinates, use your position, or find the town and drop a pin.',
-  kinds: { town: 'Town', street: 'Street', address: 'Address' },
+  kinds: { venue: 'Saved venue', town: 'Town', street: 'Street', address: 'Address' },
   map: 'Map. Press it to move the pin.',
   pressToMove: 'Press the map to move the pin.',
   approximate:
     'This pin is approximate, so check-in may be refused at the door. Press the map at the entrance, paste a map link, or use your position there.',
   useMyPosition: 'Use my position',
   usePosition: 'Use these coordinates',
+  credits: 'Towns from GeoNames. Addresses from OpenAddresses.',
   searching: 'Searching…',
   nothingFound: 'Nothing found. Try the nearest town, or paste coordinates.',
   linkWithoutPosition:

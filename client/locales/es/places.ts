@@ -13,13 +13,14 @@ export const places: typeof en = {
   pasteOrTown: 'Enlace de mapa, coordenadas o localidad',
   noStreets:
     'Este servidor no tiene direcciones cargadas. Pega un enlace de mapa o unas coordenadas, usa tu ubicación, o busca la localidad y coloca el marcador.',
-  kinds: { town: 'Localidad', street: 'Calle', address: 'Dirección' },
+  kinds: { venue: 'Lugar guardado', town: 'Localidad', street: 'Calle', address: 'Dirección' },
   map: 'Mapa. Púlsalo para mover el marcador.',
   pressToMove: 'Pulsa el mapa para mover el marcador.',
   approximate:
     'Este marcador es aproximado, así que el fichaje podría rechazarse en la puerta. Pulsa el mapa en la entrada, pega un enlace de mapa o usa tu ubicación allí.',
   useMyPosition: 'Usar mi ubicación',
   usePosition: 'Usar estas coordenadas',
+  credits: 'Localidades de GeoNames. Direcciones de OpenAddresses.',
   searching: 'Buscando…',
   nothingFound: 'Sin resultados. Prueba con la localidad más cercana o pega unas coordenadas.',
   linkWithoutPosition:

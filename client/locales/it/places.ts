@@ -14,13 +14,14 @@ export const places: typeof en = {
   pasteOrTown: 'Link di una mappa, coordinate o comune',
   noStreets:
     'Su questo server non sono caricati gli indirizzi. Incolla il link di una mappa o le coordinate, usa la tua posizione, oppure cerca il comune e metti il segnaposto.',
-  kinds: { town: 'Località', street: 'Via', address: 'Indirizzo' },
+  kinds: { venue: 'Sede salvata', town: 'Località', street: 'Via', address: 'Indirizzo' },
   map: 'Mappa. Toccala per spostare il segnaposto.',
   pressToMove: 'Tocca la mappa per spostare il segnaposto.',
   approximate:
     'Il segnaposto è approssimativo: la timbratura potrebbe essere rifiutata all’ingresso. Tocca la mappa sull’ingresso, incolla il link di una mappa o usa lì la tua posizione.',
   useMyPosition: 'Usa la mia posizione',
   usePosition: 'Usa queste coordinate',
+  credits: 'Località da GeoNames. Indirizzi da OpenAddresses.',
   searching: 'Ricerca in corso…',
   nothingFound: 'Nessun risultato. Prova il comune più vicino o incolla le coordinate.',
   linkWithoutPosition:

@@ -57,6 +57,9 @@ export type FullEvent = z.infer<typeof fullEvent>;
 
 const editableShift = z.object({
   id: id('shift'),
+  eventName: z.string(),
+  draft: z.boolean(),
+  jobTitle: z.string(),
   date: z.string(),
   ...hours,
   timeZone: z.string(),

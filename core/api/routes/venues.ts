@@ -84,6 +84,12 @@ export const venueRoutes = {
     query: z.object({ search: freeText(200).optional(), clientId: id('client').optional() }),
     response: z.object({ venues: z.array(venue) }),
   },
+  'GET /venues/:venueId': {
+    summary: 'One venue',
+    access: 'organise',
+    params: ofVenue,
+    response: venue,
+  },
   'POST /venues': {
     summary: 'Add a venue',
     access: 'organise',

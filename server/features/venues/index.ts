@@ -1,7 +1,7 @@
 import { venueRoutes } from '@salver/core/api/routes/venues';
 import { handle, type Feature } from '../../platform/feature';
 import { createClient, deleteClient, listClients, readClient, updateClient } from './clients';
-import { listVenues } from './readVenues';
+import { listVenues, readVenue } from './readVenues';
 import { createVenue, deleteVenue, updateVenue } from './saveVenue';
 
 export const venues: Feature = {
@@ -13,6 +13,7 @@ export const venues: Feature = {
       updateClient(scope, params.clientId, body),
     'DELETE /clients/:clientId': (scope, { params }) => deleteClient(scope, params.clientId),
     'GET /venues': async (scope, { query }) => ({ venues: await listVenues(scope, query) }),
+    'GET /venues/:venueId': (scope, { params }) => readVenue(scope, params.venueId),
     'POST /venues': (scope, { body }) => createVenue(scope, body),
     'PUT /venues/:venueId': (scope, { params, body }) => updateVenue(scope, params.venueId, body),
     'DELETE /venues/:venueId': (scope, { params }) => deleteVenue(scope, params.venueId),
