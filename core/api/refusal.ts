@@ -32,6 +32,7 @@ const STATUS: Partial<Record<RefusalKey, number>> = {
   too_many_tries: 429,
   server_error: 500,
   unavailable: 503,
+  export_failed: 503,
 };
 
 /** Salver saying no, with a stable key that the app turns into a sentence. */

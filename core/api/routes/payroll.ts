@@ -6,7 +6,6 @@ import {
   date,
   decimal,
   done,
-  download,
   freeText,
   id,
   money,
@@ -134,13 +133,6 @@ export const payrollRoutes = {
     params: ofPeriod,
     body: z.object({ paidOn: date.optional() }),
     response: done,
-  },
-  'GET /pay-periods/:periodId/workbook': {
-    summary: "The payroll as Excel: a row per worker, then the accountant's lines",
-    access: 'manage',
-    params: ofPeriod,
-    response: download,
-    perMinute: 60,
   },
   'GET /payslips/:payslipId': {
     summary: 'A payslip: any for a manager, and otherwise one issued to the caller',

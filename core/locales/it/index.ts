@@ -1,7 +1,6 @@
 import { documents } from './documents';
 import { mail } from './mail';
 import { notices } from './notices';
-import { payrollWorkbook } from './payrollWorkbook';
 import { personalData } from './personalData';
 import { spokenLanguages } from './spokenLanguages';
 import { problems, refusals } from './refusals';
@@ -10,7 +9,6 @@ export const it = {
   documents,
   mail,
   notices,
-  payrollWorkbook,
   personalData,
   spokenLanguages,
   problems,

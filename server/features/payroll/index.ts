@@ -15,7 +15,6 @@ import { periodPayroll } from './periodPayroll';
 import { createPeriod, deletePeriod, holdOpenPeriod, movePeriod, readPeriod } from './periods';
 import { payslipStatement, periodStatements, withRevisions } from './statements';
 import { periodsOverview } from './unpaidWork';
-import { payrollWorkbook } from './workbook';
 
 export const payroll: Feature = {
   routes: handle(payrollRoutes, {
@@ -42,8 +41,6 @@ export const payroll: Feature = {
       applyCurrentTerms(scope, params.periodId),
     'POST /pay-periods/:periodId/paid': (scope, { params, body }) =>
       markPaid(scope, params.periodId, body.paidOn),
-    'GET /pay-periods/:periodId/workbook': (scope, { params }) =>
-      payrollWorkbook(scope, params.periodId),
     'GET /payslips/:payslipId': async (scope, { params }) =>
       withRevisions(scope, await payslipStatement(scope, params.payslipId)),
 

@@ -7,6 +7,7 @@ import {
   type RouteDefinition,
 } from '@salver/core/api/route';
 import { validate } from '@salver/core/api/validate';
+import { sanitizeFileName } from '@salver/core/rules/files';
 import { rolesWith } from '@salver/core/rules/permissions';
 import { MINUTE, SECOND } from '@salver/core/rules/time';
 import rateLimit from '@fastify/rate-limit';
@@ -34,7 +35,7 @@ function send(reply: FastifyReply, { response }: RouteDefinition, result: unknow
   // Parsing drops whatever the schema does not name, so that a reply can leak nothing else.
   if (response !== download) return reply.send(response.parse(result === undefined ? {} : result));
   const { name, contentType, bytes } = result as Download;
-  const safeName = encodeURIComponent(name.replace(/[^\p{L}\p{M}\p{N} ._-]+/gu, '-'));
+  const safeName = encodeURIComponent(sanitizeFileName(name));
   return reply
     .type(contentType)
     .header('content-disposition', `attachment; filename*=UTF-8''${safeName}`)
