@@ -59,7 +59,7 @@ export function buildClientStatementDocument(
   return {
     baseName: buildBaseName(title, range, client.name),
     htmlBatches: [renderStatement],
-tableRowCount: lines.length,
+    tableRowCount: lines.length,
     buildSheets: () => [buildTable<TableRow>(title, lines, columns)],
   };
 }

@@ -18,8 +18,10 @@ export function renderPage(
   { title, articles, numbered = true, landscape = false }: PageOptions,
 ): string {
   const portrait = getPageSize(agency.country);
- const size = landscape ? { ...portrait, width: portrait.height, height: portrait.width } : portrait;
- const css = buildStylesheet(size) + (numbered ? PAGE_NUMBER_STYLES : '');
+  const size = landscape
+    ? { ...portrait, width: portrait.height, height: portrait.width }
+    : portrait;
+  const css = buildStylesheet(size) + (numbered ? PAGE_NUMBER_STYLES : '');
   const style: Html = { markup: `<style>${css}</style>` };
   return html`<!doctype html>
     <html lang="${format.locale}">

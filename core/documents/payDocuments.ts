@@ -114,7 +114,7 @@ export function buildPayrollDocument(
   return {
     baseName: buildPeriodBaseName(context, title, period, statements),
     htmlBatches: [renderSummary],
-tableRowCount: statements.length,
+    tableRowCount: statements.length,
     buildSheets: () => buildPayrollSheets(context, statements),
   };
 }

@@ -100,7 +100,7 @@ export function buildReportDocument(
   return {
     baseName: buildBaseName(title, report, report.eventName ?? report.clientName),
     htmlBatches: [renderReport],
-tableRowCount: rows.length,
+    tableRowCount: rows.length,
     buildSheets: () => [buildTable(title, rows, columns)],
   };
 }

@@ -1,6 +1,7 @@
+import type { CellKind, CellValue, Table } from '@salver/core/documents/table';
 import { minorDigits } from '@salver/core/rules/money';
 import writeExcelFile, { type Cell } from 'write-excel-file/node';
-import type { CellKind, CellValue, Sheet, Workbook } from '../platform/workbook';
+import type { Workbook } from '../platform/workbook';
 import { serveTask } from '../platform/workerThread';
 
 const NARROWEST = 12;
@@ -24,7 +25,7 @@ function cellOf(value: CellValue, kind: CellKind, moneyFormat: string): Cell {
   }
 }
 
-const widthsOf = ({ columns, rows }: Sheet): { width: number }[] =>
+const widthsOf = ({ columns, rows }: Table): { width: number }[] =>
   columns.map(({ header }, index) => {
     const longest = rows.reduce(
       (most, row) => Math.max(most, String(row[index] ?? '').length),

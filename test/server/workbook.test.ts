@@ -1,5 +1,6 @@
+import { buildTable } from '@salver/core/documents/table';
 import { toInstant, wallClock } from '@salver/core/rules/time';
-import { sheet, workbookFile } from '@salver/server/platform/workbook';
+import { createWorkbookFile } from '@salver/server/platform/workbook';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 
@@ -17,9 +18,9 @@ test('numbers and dates are typed cells, and text stays text', async () => {
     kind,
     value: (row) => row[kind],
   }));
-  const file = await workbookFile('pay', {
+  const file = await createWorkbookFile('pay', {
     currency: 'EUR',
-    sheets: [sheet('Pay', [values], columns)],
+    sheets: [buildTable('Pay', [values], columns)],
   });
 
   expect(file.name).toBe('pay.xlsx');

@@ -32,7 +32,9 @@ export function useExport(): Exporter {
       setRunning({ format, progress, cancel: () => controller.abort() });
     onProgress(0);
     const request = { document, format, language, locale };
-    const file = await exportFile(request, { send, signal, onProgress }).finally(() => setRunning(undefined));
+    const file = await exportFile(request, { send, signal, onProgress }).finally(() =>
+      setRunning(undefined),
+    );
     if (file && !signal.aborted) await saveFile(file);
   });
   return { start: run, running };

@@ -1,8 +1,8 @@
 export const reports = {
-  "export": {
-    "pdf": "Export PDF",
-    "xlsx": "Export Excel",
-    "preparing": "Preparing the file",
-    "progress": "Preparing the file: {{percent}}"
-  }
+  export: {
+    pdf: 'Export PDF',
+    xlsx: 'Export Excel',
+    preparing: 'Preparing the file',
+    progress: 'Preparing the file: {{percent}}',
+  },
 };

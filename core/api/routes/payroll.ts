@@ -2,16 +2,7 @@ import { z } from 'zod';
 import { ADJUSTMENT_KINDS } from '../../rules/pay';
 import { LONGEST_PERIOD_DAYS } from '../../rules/payPeriods';
 import { daysBetween } from '../../rules/time';
-import {
-  date,
-  decimal,
-  done,
-  freeText,
-  id,
-  money,
-  problem,
-  requiredText,
-} from '../fields';
+import { date, decimal, done, freeText, id, money, problem, requiredText } from '../fields';
 import type { RouteGroup } from '../route';
 import { dates, payPeriod, payrollLine, payTotals, statementWithRevisions } from './payShapes';
 import { personRef } from './shared';

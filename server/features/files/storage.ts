@@ -89,7 +89,11 @@ export async function deleteMemberFiles(scope: AgencyScope, memberId: string): P
       eb.or([
         eb('ownerId', '=', memberId),
         eb('payslipId', 'is', null),
-        eb('payslipId', 'in', eb.selectFrom('payslips').select('id').where('memberId', '=', memberId)),
+        eb(
+          'payslipId',
+          'in',
+          eb.selectFrom('payslips').select('id').where('memberId', '=', memberId),
+        ),
       ]),
     )
     .execute();

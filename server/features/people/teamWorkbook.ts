@@ -1,4 +1,5 @@
 import type { Download } from '@salver/core/api/fields';
+import { buildTable, type Column } from '@salver/core/documents/table';
 import type { TeamFilter } from '@salver/core/api/routes/people';
 import { languageName } from '@salver/core/locales/languageName';
 import { voiceFor } from '@salver/core/locales/voice';
@@ -7,7 +8,7 @@ import { availableDays } from '@salver/core/rules/profile';
 import { localDate } from '@salver/core/rules/time';
 import type { Afterwards } from '../../platform/feature';
 import type { MemberScope } from '../../platform/scope';
-import { sheet, workbookFile, type Column } from '../../platform/workbook';
+import { createWorkbookFile } from '../../platform/workbook';
 import { filteredTeam, MEMBER_STATE } from './directory';
 
 /** The team as an Excel file, under headings that the import recognises. */
@@ -56,9 +57,9 @@ export async function teamWorkbook(
     text(t('personalData.availability'), (row) => week(row.availability as WeeklyAvailability)),
   ];
   const title = t('personalData.team');
-  const sheets = [sheet(title, rows, columns)];
+  const sheets = [buildTable(title, rows, columns)];
   return () =>
-    workbookFile(`${title} ${localDate(now, agency.timeZone)}`, {
+    createWorkbookFile(`${title} ${localDate(now, agency.timeZone)}`, {
       currency: agency.currency,
       sheets,
     });

@@ -1,5 +1,10 @@
 import type { Adjustment } from '@salver/core/api/routes/payShapes';
-import type { Report, ReportFilter, ReportRow, ReportTotals } from '@salver/core/api/routes/reports';
+import type {
+  Report,
+  ReportFilter,
+  ReportRow,
+  ReportTotals,
+} from '@salver/core/api/routes/reports';
 import { found } from '@salver/core/api/refusal';
 import { groupBy, sumOf } from '@salver/core/collections';
 import type { ReportDetails } from '@salver/core/documents/report';

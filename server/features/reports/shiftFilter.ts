@@ -24,7 +24,11 @@ export function matchShifts({ from, to, eventId, clientId }: ShiftFilter): RawBu
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
-async function getName({ db }: AgencyScope, table: 'events' | 'clients', id: string): Promise<string> {
+async function getName(
+  { db }: AgencyScope,
+  table: 'events' | 'clients',
+  id: string,
+): Promise<string> {
   const row = await db.selectFrom(table).select('name').where('id', '=', id).executeTakeFirst();
   return found(row).name;
 }
@@ -44,7 +48,10 @@ export async function validateFilter(
   };
 }
 
-export async function countUnapprovedRows({ db }: AgencyScope, filter: ShiftFilter): Promise<number> {
+export async function countUnapprovedRows(
+  { db }: AgencyScope,
+  filter: ShiftFilter,
+): Promise<number> {
   const { rowCount } = await db
     .selectFrom('attendances')
     .innerJoin('shifts', 'shifts.id', 'attendances.shiftId')

@@ -52,12 +52,22 @@ export async function loadWorkTotals(
 ): Promise<WorkTotal[]> {
   const lockedPeriods = (await periodsIn(scope, filter)).filter(({ status }) => status !== 'open');
   const totals = await sumStoredLines(scope, lockedPeriods, filter, groupKey);
-  const shifts = await scope.db.selectFrom('shifts').select('id').where(matchShifts(filter)).execute();
+  const shifts = await scope.db
+    .selectFrom('shifts')
+    .select('id')
+    .where(matchShifts(filter))
+    .execute();
   const shiftIds = new Set(shifts.map(({ id }) => id));
   for (const range of uncovered(lockedPeriods, filter)) {
-    const lines = (await pricedWork(scope, range, filter)).filter(({ shiftId }) => shiftIds.has(shiftId));
+    const lines = (await pricedWork(scope, range, filter)).filter(({ shiftId }) =>
+      shiftIds.has(shiftId),
+    );
     for (const [key, group] of groupBy(lines, (line) => line[groupKey])) {
-      totals.push({ ...payTotals(group, [], scope.agency.currency), key, attendanceCount: group.length });
+      totals.push({
+        ...payTotals(group, [], scope.agency.currency),
+        key,
+        attendanceCount: group.length,
+      });
     }
   }
   return totals;
