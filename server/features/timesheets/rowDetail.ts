@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
-import { checkInPosition, venueInForce } from '../attendance/records';
+import { checkInPosition, selectVenueJson } from '../attendance/records';
 import { overlappingAssignmentIds, selectRows } from './queries';
 
 async function listChanges({ db }: AgencyScope, row: TimesheetRow): Promise<RowChange[]> {
@@ -36,7 +36,7 @@ export async function getRowDetail(
     await selectRows(scope)
       .select(['checkInAt', 'checkOutAt', 'checkInLat', 'checkInLng', 'queryText', 'queryAnswer'])
       .select([
-        venueInForce(scope.agency).as('venue'),
+        selectVenueJson(scope.agency).as('venue'),
         sql<RowDetail['claimCause']>`claim_cause`.as('claimCause'),
         sql<RowDetail['extraPunches']>`coalesce(extra_punches, '[]')`.as('extraPunches'),
         sql<string[]>`array(${overlappingAssignmentIds})::text[]`.as('overlappingIds'),
