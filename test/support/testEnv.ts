@@ -3,7 +3,9 @@ import { connectDatabase } from '@salver/server/platform/database/connect';
 import { createApiUser } from '../../bench/support/apiUser';
 import { freePort, localSettings } from '../../bench/support/localSettings';
 import { createScratchDatabase } from '../../dev/backend/localDatabase';
+import { startMailCatcher } from '../../dev/backend/mailCatcher';
 import { movableClock } from '../../dev/backend/movableClock';
+import { startLocalProviders } from '../../dev/backend/providers';
 import { createAgency, insertAccount } from './agency';
 
 /** Monday 3 May 2027, 08:00 in Rome. */
@@ -12,6 +14,8 @@ export const START_TIME = '2027-05-03T06:00:00Z';
 /**
  * Starts the server in this process on a scratch database. The clock is frozen unless `ticking`.
  * `settings` overrides the default settings, and may be a function of them.
+ * `withProviders` starts the local OpenID providers (`env.providers`), and `withMail` the mail
+ * catcher (`env.mail`).
  * `quiet` keeps error-level log lines out of stderr.
  */
 export async function startTestEnv({
@@ -20,6 +24,8 @@ export async function startTestEnv({
   webRoot,
   quiet = false,
   ticking = false,
+  withProviders = false,
+  withMail = false,
 } = {}) {
   const scratch = await createScratchDatabase();
   const clock = movableClock(ticking ? Date.now : () => 0);
@@ -45,6 +51,12 @@ export async function startTestEnv({
   }
 
   const defaults = localSettings(scratch.url, await freePort());
+  const providers = withProviders
+    ? await startLocalProviders({ serverUrl: defaults.publicUrl, clock })
+    : undefined;
+  const mail = withMail ? await startMailCatcher() : undefined;
+  if (providers) defaults.signIn = { providers: providers.settings };
+  if (mail) defaults.mail = { smtpUrl: mail.smtpUrl, from: 'Salver <salver@example.com>' };
   const settings = {
     ...defaults,
     ...(typeof overrides === 'function' ? await overrides(defaults) : overrides),
@@ -55,6 +67,8 @@ export async function startTestEnv({
     settings,
     clock,
     logLines,
+    providers,
+    mail,
     /** Connects as the database owner, which bypasses row-level security. */
     db: connectDatabase(scratch.url),
     server: await startServer(settings),
@@ -75,6 +89,8 @@ export async function startTestEnv({
       createApiUser(env, { accountId: await insertAccount(env, name) }),
     async stop() {
       await Promise.all([...servers].map((server) => server.close()));
+      await providers?.close();
+      await mail?.close();
       await env.db.destroy();
       await scratch.drop();
     },
