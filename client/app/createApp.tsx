@@ -5,6 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { AccountProvider } from '@/contexts/AccountContext';
 import type { AppServices } from '@/services/AppServices';
 import { observable } from '@/services/observable';
+import { SignInRedirect } from './access/SignInRedirect';
 import { AppProviders } from './AppProviders';
 import { Gate } from './navigation/Gate';
 import { launchPath } from './navigation/links';
@@ -20,7 +21,9 @@ export function createApp(services: AppServices): ComponentType {
     return (
       <AppProviders services={services}>
         <AccountProvider>
-          <Gate destination={destination} />
+          <SignInRedirect destination={destination}>
+            <Gate destination={destination} />
+          </SignInRedirect>
         </AccountProvider>
       </AppProviders>
     );

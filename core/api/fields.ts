@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIST_LIMIT } from '../listLimit';
 import { isTimeZone, isWithin, SUPPORTED_DATES, toInstant, toIso } from '../rules/time';
 import type { ProblemKey } from './refusal';
 
@@ -25,6 +26,14 @@ export const freeText = (max: number): z.ZodString =>
 export const requiredText = (max: number): z.ZodString => freeText(max).min(1);
 
 export const integer = (min: number, max: number): z.ZodInt => z.int().min(min).max(max);
+
+/** The `limit` query parameter of a list. */
+export const listLimit = z.coerce
+  .number<number>()
+  .int()
+  .min(1)
+  .max(LIST_LIMIT.max)
+  .default(LIST_LIMIT.step);
 
 export const date = z.iso
   .date({ abort: true })

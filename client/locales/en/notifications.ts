@@ -55,7 +55,6 @@ export const notifications = {
     linkHint: 'Anyone who has it can see this calendar.',
     subscribe: 'Add to my calendar app',
     noCalendarApp: 'No app here opens calendar links. Copy the link instead.',
-    instructions: 'Or paste the link',
     google: 'Google Calendar, on a computer: Other calendars, +, From URL.',
     outlook: 'Outlook: Add calendar, Subscribe from web.',
     delay: 'Calendar apps can take up to a day to show a change. Salver is always current.',

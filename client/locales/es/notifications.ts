@@ -57,7 +57,6 @@ export const notifications: typeof en = {
     linkHint: 'Quien lo tenga puede ver este calendario.',
     subscribe: 'Añadir a mi app de calendario',
     noCalendarApp: 'Ninguna app abre aquí enlaces de calendario. Copia el enlace.',
-    instructions: 'O pega el enlace',
     google: 'Google Calendar, en un ordenador: Otros calendarios, +, Desde URL.',
     outlook: 'Outlook: Agregar calendario, Suscribirse desde la web.',
     delay:

@@ -57,7 +57,6 @@ export const notifications: typeof en = {
     linkHint: 'Chiunque lo abbia può vedere questo calendario.',
     subscribe: 'Aggiungi alla mia app calendario',
     noCalendarApp: 'Nessuna app qui apre i link di calendario. Copia il link.',
-    instructions: 'Oppure incolla il link',
     google: 'Google Calendar, da computer: Altri calendari, +, Da URL.',
     outlook: 'Outlook: Aggiungi calendario, Sottoscrivi dal Web.',
     delay:

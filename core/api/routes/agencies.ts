@@ -33,6 +33,7 @@ const agencySettings = agencyBasics.extend({
 export type AgencySettings = z.infer<typeof agencySettings>;
 
 const agencyDetail = agencySettings.extend({ id: id('agency'), currencyFixed: z.boolean() });
+export type AgencyDetail = z.infer<typeof agencyDetail>;
 
 /** What a person says of themselves when they create or join an agency. */
 export const newcomer = z.object({
@@ -42,6 +43,23 @@ export const newcomer = z.object({
 export type Newcomer = z.infer<typeof newcomer>;
 
 const named = z.object({ code: z.string(), name: z.string() });
+
+const regionsQuery = z.object({
+  language: z.enum(LANGUAGES),
+  deviceZone: timeZone.optional().catch(undefined),
+  deviceRegion: freeText(8).optional(),
+});
+export type RegionsQuery = z.infer<typeof regionsQuery>;
+
+const regions = z.object({
+  countries: z.array(
+    named.extend({ currency: z.string().optional(), timeZones: z.array(z.string()) }),
+  ),
+  currencies: z.array(named),
+  /** Defaults for a new agency on the device in the query. An unknown value is empty. */
+  suggested: z.object({ country: z.string(), currency: z.string(), timeZone: z.string() }),
+});
+export type Regions = z.infer<typeof regions>;
 
 export const agencyRoutes = {
   'POST /agencies': {
@@ -64,12 +82,7 @@ export const agencyRoutes = {
   'GET /regions': {
     summary: 'The countries, currencies and time zones that an agency can choose from',
     access: 'account',
-    query: z.object({ language: z.enum(LANGUAGES) }),
-    response: z.object({
-      countries: z.array(
-        named.extend({ currency: z.string().optional(), timeZones: z.array(z.string()) }),
-      ),
-      currencies: z.array(named),
-    }),
+    query: regionsQuery,
+    response: regions,
   },
 } satisfies RouteGroup;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { INVITE_ROLES, MOST_INVITE_USES, readInviteCode } from '../../rules/invites';
 import { ROLES } from '../../rules/permissions';
-import { done, email, id, integer, problem } from '../fields';
+import { done, email, id, integer, listLimit, problem } from '../fields';
 import type { RouteGroup } from '../route';
 import { newcomer } from './agencies';
 
@@ -42,9 +42,11 @@ export const inviteRoutes = {
   'GET /invites': {
     summary: 'The invites that can still be used',
     access: 'manage',
+    query: z.object({ limit: listLimit }),
     response: z.object({
       invites: z.array(invite),
-      /** People with an address who have neither signed in nor an invite in their inbox. */
+      more: z.boolean(),
+      /** The number of invites that `POST /invites/everyone` would send. */
       uninvited: z.number(),
     }),
   },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { NOTICE_KINDS } from '../../notices';
 import { TOPIC_NAMES } from '../../rules/noticeTopics';
-import { done, email, id } from '../fields';
+import { done, email, id, listLimit } from '../fields';
 import type { RouteGroup } from '../route';
 import { mailedCode } from './auth';
 import { personRef, shiftSummary } from './shared';
@@ -39,9 +39,9 @@ export type ContactEmail = z.infer<typeof contactEmail>;
 
 export const noticeRoutes = {
   'GET /notices': {
-    summary: 'A page of my notifications, newest first',
+    summary: 'My notifications, newest first',
     access: 'ownRecords',
-    query: z.object({ unread: z.stringbool().optional(), before: id('notice').optional() }),
+    query: z.object({ unread: z.stringbool().optional(), limit: listLimit }),
     response: z.object({ notices: z.array(notice), more: z.boolean() }),
   },
   'GET /notices/unread': {
@@ -75,7 +75,7 @@ export const noticeRoutes = {
   'PUT /me/mail-topics': {
     summary: 'Choose whether I am e-mailed about a topic',
     access: 'ownRecords',
-    body: z.object({ topic: z.enum(TOPIC_NAMES), wanted: z.boolean() }),
+    body: z.object({ topic: z.enum(TOPIC_NAMES), enabled: z.boolean() }),
     response: done,
     quiet: true,
   },

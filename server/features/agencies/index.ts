@@ -5,7 +5,7 @@ import { CALLER_COLUMNS } from '../../platform/scope';
 import { takeTries } from '../../platform/throttle';
 import { nameAccount, vouchedAddresses } from '../auth/accounts';
 import { saveConsent } from '../privacy/consent';
-import { regionsIn } from './regions';
+import { listRegions } from './regions';
 import { changeAgency, readAgency } from './settings';
 
 const AGENCIES_A_DAY = 20;
@@ -42,6 +42,6 @@ export const agencies: Feature = {
     },
     'GET /agency': readAgency,
     'PATCH /agency': (scope, { body }) => changeAgency(scope, body),
-    'GET /regions': async (_, { query }) => regionsIn(query.language),
+    'GET /regions': async (_, { query }) => listRegions(query),
   }),
 };

@@ -4,7 +4,7 @@ import { DAY, toIso } from '@salver/core/rules/time';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/sql';
 import { handle, type Feature, type Sweep } from '../../platform/feature';
-import { createInvite, openInvites, personalInvite, revokeInvites } from './invites';
+import { createInvite, listOpenInvites, personalInvite, revokeInvites } from './invites';
 import { join, previewInvite } from './join';
 import { inviteEveryone, mailInvite, uninvited } from './mailInvites';
 
@@ -29,10 +29,14 @@ const forgetOldInvites: Sweep = {
 
 export const invites: Feature = {
   routes: handle(inviteRoutes, {
-    'GET /invites': async (scope) => ({
-      invites: await openInvites(scope),
-      uninvited: (await uninvited(scope)).length,
-    }),
+    'GET /invites': async (scope, { query: { limit } }) => {
+      const rows = await listOpenInvites(scope, { limit: limit + 1 });
+      return {
+        invites: rows.slice(0, limit),
+        more: rows.length > limit,
+        uninvited: scope.settings.mail ? (await uninvited(scope)).length : 0,
+      };
+    },
     'POST /invites': (scope, { body }) => createInvite(scope, body),
     'POST /members/:memberId/invite': (scope, { params }) => personalInvite(scope, params.memberId),
     'POST /invites/:inviteId/mail': (scope, { params, body }) =>

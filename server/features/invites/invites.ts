@@ -22,9 +22,9 @@ const newCode = (): string =>
 export const isOpen = ({ now }: AgencyScope): RawBuilder<boolean> =>
   sql`invites.uses < invites.max_uses and invites.revoked_at is null and invites.expires_at > ${toIso(now)}`;
 
-export async function openInvites(
+export async function listOpenInvites(
   scope: AgencyScope,
-  { ids, memberId }: { ids?: string[]; memberId?: string } = {},
+  { ids, memberId, limit }: { ids?: string[]; memberId?: string; limit?: number } = {},
 ): Promise<Invite[]> {
   let query = scope.db
     .selectFrom('invites')
@@ -34,9 +34,11 @@ export async function openInvites(
     .where(isOpen(scope))
     .orderBy(sql`invites.member_id is null`, 'desc')
     .orderBy('invites.createdAt', 'desc')
-    .orderBy('members.name');
+    .orderBy('members.name')
+    .orderBy('invites.id');
   if (ids) query = query.where(isAnyOf('invites.id', ids));
   if (memberId) query = query.where('invites.memberId', '=', memberId);
+  if (limit) query = query.limit(limit);
   return (await query.execute()).map((invite) => ({
     ...invite,
     url: scope.settings.appUrl + screenUrl('Join', { code: invite.code }),
@@ -51,7 +53,7 @@ export async function createInvites(scope: AgencyScope, invites: NewInvite[]): P
     .values(invites.map((invite) => ({ ...invite, ...times, code: newCode() })))
     .returning('id')
     .execute();
-  return openInvites(scope, { ids: created.map(({ id }) => id) });
+  return listOpenInvites(scope, { ids: created.map(({ id }) => id) });
 }
 
 export const createInvite = async (scope: AgencyScope, invite: NewInvite): Promise<Invite> =>
@@ -71,7 +73,7 @@ export async function personalInvite(
       .executeTakeFirst(),
   );
   if (role === 'manager') throw new Refusal('invite_for_manager');
-  const [existing] = await openInvites(scope, { memberId });
+  const [existing] = await listOpenInvites(scope, { memberId });
   const invite = existing ?? (await createInvite(scope, { role, memberId }));
   return { invite, email, signedInBefore: accountId !== null };
 }

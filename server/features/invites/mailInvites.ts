@@ -10,7 +10,7 @@ import { ROWS_PER_INSERT } from '../../platform/database/sql';
 import { queueMail, requireMail, type Mail } from '../../platform/mail/queueMail';
 import type { MemberScope } from '../../platform/scope';
 import { takeTries } from '../../platform/throttle';
-import { createInvites, isOpen, openInvites } from './invites';
+import { createInvites, isOpen, listOpenInvites } from './invites';
 
 /** As many people as one staff file may hold. */
 const MAILS_A_DAY = 10_000;
@@ -52,7 +52,7 @@ export async function mailInvite(
   inviteId: string,
   sentTo: string,
 ): Promise<void> {
-  const invite = found((await openInvites(scope, { ids: [inviteId] }))[0]);
+  const invite = found((await listOpenInvites(scope, { ids: [inviteId] }))[0]);
   requireMail(scope.settings);
   await takeTries(scope, [{ key: `invites ${scope.accountId} ${sentTo}`, most: 10, per: DAY }]);
   if (invite.maxUses === 1) {

@@ -8,7 +8,7 @@ import { deliverMail } from '../../platform/mail/deliverMail';
 import { dropMailAbout } from '../../platform/mail/queueMail';
 import { confirmAddress, proposeAddress, readContactEmail, saveAddress } from './contactEmail';
 import { mailNotices } from './mailNotices';
-import { countUnread, pageOfNotices } from './queries';
+import { countUnread, listNotices } from './queries';
 
 const keptSince = (now: Instant): string => toIso(now - NOTICE_KEPT_DAYS * DAY);
 
@@ -27,7 +27,7 @@ const forgetOldNotices: Sweep = {
 
 export const notices: Feature = {
   routes: handle(noticeRoutes, {
-    'GET /notices': (scope, { query }) => pageOfNotices(scope, query),
+    'GET /notices': (scope, { query }) => listNotices(scope, query),
     'GET /notices/unread': (scope) => countUnread(scope, scope.accountId),
     'GET /account/unread': async ({ agencies, inAgency, accountId }) => {
       const counts: Record<string, number> = {};
@@ -67,11 +67,11 @@ export const notices: Feature = {
         ])
         .where('id', '=', member.id)
         .executeTakeFirstOrThrow(),
-    'PUT /me/mail-topics': async ({ db, member }, { body: { topic, wanted } }) => {
+    'PUT /me/mail-topics': async ({ db, member }, { body: { topic, enabled } }) => {
       await db
         .updateTable('members')
         .set({
-          mutedTopics: sql`array_remove(muted_topics, ${topic}) || ${wanted ? [] : [topic]}::text[]`,
+          mutedTopics: sql`array_remove(muted_topics, ${topic}) || ${enabled ? [] : [topic]}::text[]`,
         })
         .where('id', '=', member.id)
         .execute();

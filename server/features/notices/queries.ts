@@ -4,8 +4,6 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../platform/database/tables';
 import type { AgencyScope, MemberScope } from '../../platform/scope';
 
-const PAGE = 40;
-
 /** Notices, with the names that they are about as those are now. */
 export const noticesWithNames = ({ db }: AgencyScope): SelectQueryBuilder<DB, 'notices', Notice> =>
   db
@@ -30,22 +28,17 @@ export const noticesWithNames = ({ db }: AgencyScope): SelectQueryBuilder<DB, 'n
     ])
     .$castTo<Notice>();
 
-export async function pageOfNotices(
+export async function listNotices(
   scope: MemberScope,
-  { unread, before }: { unread?: boolean; before?: string },
+  { unread, limit }: { unread?: boolean; limit: number },
 ): Promise<ResponseOf<'GET /notices'>> {
-  const memberId = scope.member.id;
-  let query = noticesWithNames(scope).where('memberId', '=', memberId);
+  let query = noticesWithNames(scope).where('memberId', '=', scope.member.id);
   if (unread) query = query.where('readAt', 'is', null);
-  if (before) {
-    const last = scope.db.selectFrom('notices').where((eb) => eb.and({ id: before, memberId }));
-    query = query.where('position', '<', last.select('position'));
-  }
   const notices = await query
     .orderBy('position', 'desc')
-    .limit(PAGE + 1)
+    .limit(limit + 1)
     .execute();
-  return { notices: notices.slice(0, PAGE), more: notices.length > PAGE };
+  return { notices: notices.slice(0, limit), more: notices.length > limit };
 }
 
 export const countUnread = ({ db }: AgencyScope, accountId: string): Promise<{ count: number }> =>

@@ -30,8 +30,6 @@ export function securityHeaders({ publicUrl, googleMapsKey }: Settings): Fastify
         frameAncestors: ["'none'"],
       },
     },
-    // Any stricter policy cuts the sign-in popup off from the page that opened it.
-    crossOriginOpenerPolicy: false,
     // Google checks a map key against the page's origin.
     referrerPolicy: { policy: 'strict-origin' },
     strictTransportSecurity: secure,

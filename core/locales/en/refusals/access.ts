@@ -2,8 +2,6 @@ export const refusals = {
   too_many_tries: 'Too many tries. Wait {{minutes}} min and try again.',
   sign_in_failed: 'The sign-in did not go through. Try again.',
   provider_unreachable: '{{method}} cannot be reached just now. Try again in a moment.',
-  popup_blocked:
-    'Your browser blocked the sign-in window. Allow pop-ups for this site and try again.',
   use_other_method:
     'This address already signs in with {{method}}. Continue with {{method}}; you can add e-mail codes afterwards.',
   maybe_other_method:

@@ -4,8 +4,6 @@ export const refusals: typeof en.refusals = {
   too_many_tries: 'Demasiados intentos. Espera {{minutes}} min y vuelve a probar.',
   sign_in_failed: 'No se pudo iniciar sesión. Inténtalo de nuevo.',
   provider_unreachable: 'Ahora mismo no hay conexión con {{method}}. Inténtalo en un momento.',
-  popup_blocked:
-    'El navegador bloqueó la ventana de acceso. Permite las ventanas emergentes de este sitio y vuelve a probar.',
   use_other_method:
     'Esta dirección ya accede con {{method}}. Continúa con {{method}}; después podrás añadir los códigos por correo.',
   maybe_other_method:

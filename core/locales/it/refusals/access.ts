@@ -4,8 +4,6 @@ export const refusals: typeof en.refusals = {
   too_many_tries: 'Troppi tentativi. Attendi {{minutes}} min e riprova.',
   sign_in_failed: 'L’accesso non è riuscito. Riprova.',
   provider_unreachable: '{{method}} non è raggiungibile al momento. Riprova tra poco.',
-  popup_blocked:
-    'Il browser ha bloccato la finestra di accesso. Consenti i pop-up per questo sito e riprova.',
   use_other_method:
     'Questo indirizzo accede già con {{method}}. Continua con {{method}}; poi potrai aggiungere i codici via e-mail.',
   maybe_other_method:
