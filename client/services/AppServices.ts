@@ -7,12 +7,14 @@ import { createHttpApiClient } from './httpApiClient';
 import type { KeyValueStore, SecretStore } from './KeyValueStore';
 import type { NotificationChannel } from './NotificationChannel';
 import { devicePosition, type PositionSource } from './position';
+import { registerAttendanceSenders } from './queue/attendanceSenders';
 import { createQueue } from './queue/createQueue';
 import type { Queue } from './queue/Queue';
 import { beforeCache, createReadCache, type ReadCache } from './readCache';
 import { createRealtime, type Realtime } from './realtime';
 import { secretStore } from './secretStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
+import { createTracker, type Tracker } from './tracking/tracker';
 
 /** What the app takes from the device that it runs on. */
 export interface Device {
@@ -30,6 +32,7 @@ export interface AppServices extends Device {
   realtime: Realtime;
   cache: ReadCache;
   queue: Queue;
+  tracker: Tracker;
   notificationChannel?: NotificationChannel;
 }
 
@@ -49,5 +52,20 @@ export function connectServices(serverUrl: string, device: Device): AppServices 
   const api = createHttpApiClient(serverUrl, session, connection);
   const realtime = createRealtime(serverUrl, session, api, connection);
   const queue = createQueue({ ...device, storage, session, connection, api, newId: randomUUID });
-  return { ...device, storage, serverUrl, api, session, connection, realtime, cache, queue };
+  // A headless launch for a location update mounts no component, so both are set up here.
+  registerAttendanceSenders(queue, device.clock);
+  const { sampler } = device.position;
+  const tracker = createTracker({ storage, session, queue, sampler, clock: device.clock });
+  return {
+    ...device,
+    storage,
+    serverUrl,
+    api,
+    session,
+    connection,
+    realtime,
+    cache,
+    queue,
+    tracker,
+  };
 }

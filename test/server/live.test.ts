@@ -110,7 +110,7 @@ test('a radius override needs a reason, reaches the worker, and can be taken bac
   await expect(checkIn(worker, assignment, { fix: FAR_FIX })).rejects.toThrow(/500/);
 
   await override('Works the car park');
-  expect((await worker.call('GET /duties')).duties[0].radiusOverridden).toBe(true);
+  expect((await worker.call('GET /me/bookings')).bookings[0].radiusOverridden).toBe(true);
   await checkIn(worker, assignment, { fix: FAR_FIX });
   expect(await rowOf(assignment)).toMatchObject({ claim: null, flags: [] });
 });
@@ -152,7 +152,7 @@ test('a worker is Absent once the shift has ended, until their check-in syncs', 
   expect(await counted()).toMatchObject({ late: 1, absent: 0 });
 });
 
-test('duties hold every booked shift with its venue and briefing, and no offer', async () => {
+test('bookings hold every booked shift with its venue and briefing, and no offer', async () => {
   const agency = await env.createAgency();
   const worker = await agency.createWorker();
   const event = await agency.createEvent({ dressCode: 'Black tie', endDate: '2027-10-01' });
@@ -162,8 +162,8 @@ test('duties hold every booked shift with its venue and briefing, and no offer',
   await agency.createOffer(await on('2027-05-08'), worker);
   await agency.createBooking(await on('2027-05-09'), await agency.createWorker());
 
-  const { duties, events } = await worker.call('GET /duties');
-  expect(duties.map(({ shift }) => shift.date)).toEqual(['2027-05-07', '2027-10-01']);
+  const { bookings, events } = await worker.call('GET /me/bookings');
+  expect(bookings.map(({ shift }) => shift.date)).toEqual(['2027-05-07', '2027-10-01']);
   expect(events).toMatchObject([
     { venue: { ...VENUE, radiusM: 200 }, briefing: { dressCode: 'Black tie' } },
   ]);

@@ -33,7 +33,7 @@ export const MORE_GROUPS: readonly MenuGroup[] = [
   { title: 'shell.groups.work', screens: WORK },
   {
     title: 'shell.groups.you',
-    screens: ['Profile', 'History', 'NotificationChoices', 'CalendarFeed', 'Appearance'],
+    screens: ['Profile', 'History', 'NotificationChoices', 'CalendarFeed', 'Appearance', 'Unsent'],
   },
   {
     title: 'shell.groups.account',

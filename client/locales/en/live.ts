@@ -1,1 +1,9 @@
-export const live = {};
+export const live = {
+  presence: {
+    not_arrived: 'Not arrived',
+    late: 'Late',
+    present: 'Present',
+    expected: 'Expected',
+    absent: 'Absent',
+  },
+};

@@ -2,16 +2,19 @@ import type { Facts, RefusalKey } from '@salver/core/api/refusal';
 import type { Fix } from '@salver/core/rules/geo';
 import type { Instant } from '@salver/core/rules/time';
 
-interface Stamped {
+interface PunchPayload {
   direction: 'in' | 'out';
   /** The last server time that the device had seen when this was recorded. */
   lastServerTime: Instant | null;
+  /** For display on the Unsent screen only. */
+  eventName: string;
+  timeZone: string;
 }
 
 /** What each kind of item carries. */
 export interface QueuePayloads {
-  punch: Stamped & { assignmentId: string; eventName: string; fix: Fix | null; claim: boolean };
-  rollCall: Stamped & { assignmentIds: string[]; eventName: string };
+  punch: PunchPayload & { assignmentId: string; fix: Fix | null; claim: boolean };
+  rollCall: PunchPayload & { assignmentIds: string[]; scheduled: boolean };
   ping: { assignmentId: string; fix: Fix };
   consent: { location: boolean };
 }

@@ -14,8 +14,11 @@ export interface SamplingNotice {
 export interface Sampler {
   /** Whether it works only while the app is open on screen. */
   pageOnly: boolean;
-  /** Call it as the bundle loads: a phone may start the app in the background to hand over a fix. */
-  deliverTo(listener: SampleListener): void;
+  /**
+   * Must be called while the bundle loads, because the OS may launch the app headless to deliver a
+   * fix. A background task awaits `beforeSuspend` after each batch of fixes.
+   */
+  deliverTo(listener: SampleListener, beforeSuspend: () => Promise<void>): void;
   start(notice: SamplingNotice): Promise<void>;
   stop(): Promise<void>;
 }

@@ -11,11 +11,12 @@ const ANDROID_INTERVAL = 30 * SECOND;
 /** The system's location updates, which go on while the app is in the background or closed. */
 export const deviceSampler: typeof pollingSampler = () => ({
   pageOnly: false,
-  deliverTo(listener) {
+  deliverTo(listener, beforeSuspend) {
     defineTask<{ locations: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
       for (const location of data?.locations ?? []) {
         await listener(async () => fixOf(location), Math.round(location.timestamp));
       }
+      await beforeSuspend();
     });
   },
   start: ({ title, body }) =>

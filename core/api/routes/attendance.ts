@@ -57,11 +57,11 @@ export const posting = z.object({
 export const punchIds = z.array(z.string());
 
 export const attendanceRoutes = {
-  'GET /duties': {
+  'GET /me/bookings': {
     summary: 'My booked shifts, with all that checking in offline needs',
     access: 'work',
     response: z.object({
-      duties: z.array(posting.extend({ shift: shiftSummary })),
+      bookings: z.array(posting.extend({ shift: shiftSummary })),
       events: z.array(z.object({ id: id('event'), venue: shiftVenue, briefing })),
       punchIds,
     }),

@@ -26,6 +26,7 @@ const ORIGINS = [
 export type Origins = Pick<Selectable<Attendances>, (typeof ORIGINS)[number]>;
 
 export interface StoredSituation extends Situation {
+  memberId: string;
   row: AttendanceIds & Origins;
   elsewhere?: NonNullable<Situation['elsewhere']> & { row: AttendanceIds & Origins };
 }
@@ -123,6 +124,7 @@ export async function loadSituations(
       const open = openByMember.get(situation.row.memberId);
       return {
         ...situation,
+        memberId: situation.row.memberId,
         locked: lockedDates.has(situation.booking.date),
         elsewhere: open?.row === situation.row ? undefined : open,
       };

@@ -6,10 +6,10 @@ import type { MemberScope } from '../../platform/scope';
 import { shiftSummaries } from '../calendar/shiftSummaries';
 import { POSTING_COLUMNS, punchIdsBy, recordOf, selectVenueJson } from './records';
 
-/** How long a shift stays among the duties, so that a forgotten check-out can still be made. */
+/** How long an ended shift stays in the response, so that a missed check-out can still be made. */
 const LOOK_BACK = 7 * DAY;
 
-export async function dutiesOf(scope: MemberScope): Promise<ResponseOf<'GET /duties'>> {
+export async function listBookings(scope: MemberScope): Promise<ResponseOf<'GET /me/bookings'>> {
   const { db, agency, member, now } = scope;
   const rows = await shiftSummaries(scope)
     .innerJoin('assignments', 'assignments.shiftId', 'shifts.id')
@@ -30,7 +30,7 @@ export async function dutiesOf(scope: MemberScope): Promise<ResponseOf<'GET /dut
     .where(isAnyOf('events.id', unique(rows.map(({ eventId }) => eventId))))
     .execute();
   return {
-    duties: rows.map((row) => ({ ...row, shift: row, attendance: recordOf(row) })),
+    bookings: rows.map((row) => ({ ...row, shift: row, attendance: recordOf(row) })),
     events: events.map(({ id, venue, ...briefing }) => ({ id, venue, briefing })),
     punchIds: rows.flatMap(({ punchIds }) => punchIds),
   };

@@ -1,0 +1,47 @@
+import type { Fix } from '@salver/core/rules/geo';
+import { SECOND } from '@salver/core/rules/time';
+import { use, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { InViewContext } from '@/contexts/InViewContext';
+import { useLocationPermission } from '@/contexts/LocationPermissionContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLocationConsent } from '@/hooks/useLocationConsent';
+
+const REFRESH_INTERVAL = 10 * SECOND;
+
+/**
+ * The device's position while the screen is visible. It is displayed only, and never sent.
+ * Undefined until the first attempt completes, and null if the last attempt failed.
+ */
+export function useLivePosition(enabled: boolean): Fix | null | undefined {
+  const { position } = useServices();
+  const consent = useLocationConsent();
+  const { status, refresh } = useLocationPermission();
+  const isVisible = use(InViewContext);
+  const [fix, setFix] = useState<Fix | null>();
+  const isActive = enabled && isVisible && consent.granted && status === 'granted';
+
+  // Another screen may have requested the permission.
+  useEffect(() => {
+    if (isVisible) void refresh();
+  }, [isVisible, refresh]);
+
+  useEffect(() => {
+    if (!isActive) return;
+    let isCancelled = false;
+    async function updateFix(): Promise<void> {
+      if (AppState.currentState === 'background') return;
+      const nextFix = await position.currentFix();
+      if (!isCancelled) setFix(nextFix);
+    }
+    void updateFix();
+    const timer = setInterval(updateFix, REFRESH_INTERVAL);
+    return () => {
+      isCancelled = true;
+      clearInterval(timer);
+      setFix(undefined);
+    };
+  }, [isActive, position]);
+
+  return fix;
+}
