@@ -14,10 +14,11 @@ import { observable, type Observable } from './observable';
 import type { SessionStore } from './sessionStore';
 
 const REPLY_TIMEOUT = 10 * SECOND;
-const LONGEST_BACKOFF = 15 * SECOND;
+const MAX_BACKOFF = 15 * SECOND;
 
 export interface Realtime {
   connected: Observable<boolean>;
+  isConnectedTo(agencyId: string): boolean;
   /** Connects as the member of this agency, and stays connected until the result is called. */
   open(agencyId: string): () => void;
   on<Name extends SocketEventName>(
@@ -39,14 +40,14 @@ export function createRealtime(
   const connected = observable(false);
   let agencyId: string | undefined;
   let presented = session.get();
-  let refusals = 0;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const socket = io(serverUrl, {
     transports: ['websocket'],
     autoConnect: false,
     forceNew: true,
-    reconnectionDelayMax: LONGEST_BACKOFF,
+    reconnectionDelayMax: MAX_BACKOFF,
     // Phones send the header. Browsers cannot, so the token goes in the first packet as well.
     extraHeaders: {
       get Authorization(): string {
@@ -59,18 +60,21 @@ export function createRealtime(
     },
   });
   const reconnect = (): void => {
-    clearTimeout(retry);
+    clearTimeout(retryTimer);
     if (agencyId && !socket.connected) socket.disconnect().connect();
   };
   // socket.io retries a lost connection itself, but not one that the server ended or refused.
   const retryIfEnded = (): void => {
     if (socket.active || !agencyId) return;
-    clearTimeout(retry);
-    retry = setTimeout(reconnect, Math.min(LONGEST_BACKOFF, 200 * 2 ** refusals++));
+    clearTimeout(retryTimer);
+    // The delay has jitter, since the server may have closed every socket at once.
+    const delay = Math.min(MAX_BACKOFF, SECOND * 2 ** failureCount) * Math.random();
+    failureCount++;
+    retryTimer = setTimeout(reconnect, delay);
   };
 
   socket.on('connect', () => {
-    refusals = 0;
+    failureCount = 0;
     connected.set(true);
   });
   socket.on('disconnect', () => {
@@ -90,12 +94,13 @@ export function createRealtime(
 
   return {
     connected,
+    isConnectedTo: (id) => socket.connected && id === agencyId,
     open(id) {
       agencyId = id;
       socket.connect();
       return () => {
         agencyId = undefined;
-        clearTimeout(retry);
+        clearTimeout(retryTimer);
         socket.disconnect();
       };
     },

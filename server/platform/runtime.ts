@@ -7,7 +7,7 @@ import type { Database } from './database/connect';
 import { agencyTransaction } from './database/transaction';
 import type { Feature } from './feature';
 import { findMembership } from './membership';
-import { roomsOf } from './realtime/audience';
+import { getRooms } from './realtime/audience';
 import type { FanOut } from './realtime/fanOut';
 import type { Agency, AgencyScope, MemberScope, OpenScope, SignedIn } from './scope';
 
@@ -66,10 +66,11 @@ export function createRuntime(parts: RuntimeParts): Runtime {
         for (const { reactions } of features) await reactions?.[name]?.(scope, facts);
       },
       emit: (to, event, payload) =>
-        effects.push(() => fanOut.publish({ rooms: roomsOf(to, agency.id), event, payload })),
-      touch: (audience) => effects.push(() => fanOut.touch(roomsOf(audience, agency.id))),
+        effects.push(() => fanOut.publish({ rooms: getRooms(to, agency.id), event, payload })),
+      touch: (audience) => effects.push(() => fanOut.touch(getRooms(audience, agency.id))),
       closeSockets: (audience) =>
-        effects.push(() => fanOut.publish({ rooms: roomsOf(audience, agency.id), close: true })),
+        effects.push(() => fanOut.publish({ rooms: getRooms(audience, agency.id), close: true })),
+      listOnlineMemberIds: (filter) => fanOut.listOnlineMemberIds(agency.id, filter),
       afterCommit: (work) => effects.push(() => inBackground(work)),
     };
     return scope;
@@ -109,7 +110,7 @@ export function createRuntime(parts: RuntimeParts): Runtime {
           ),
         ),
       ),
-    closeSockets: (audience) => fanOut.publish({ rooms: roomsOf(audience), close: true }),
+    closeSockets: (audience) => fanOut.publish({ rooms: getRooms(audience), close: true }),
   });
 
   return {

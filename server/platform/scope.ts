@@ -78,6 +78,8 @@ export interface AgencyScope extends BaseScope {
   /** Has these people's screens reload. A write touches the organisers and its caller unasked. */
   touch(audience: Audience): void;
   closeSockets(audience: Audience): void;
+  /** Lists the agency's members who have an open socket on any server process. */
+  listOnlineMemberIds(filter: { organisersOnly: boolean }): string[];
   /** Starts background work once the transaction has committed. */
   afterCommit(work: (scope: OpenScope) => Promise<void>): void;
 }

@@ -16,6 +16,7 @@ export interface QueuePayloads {
   punch: PunchPayload & { assignmentId: string; fix: Fix | null; claim: boolean };
   rollCall: PunchPayload & { assignmentIds: string[]; scheduled: boolean };
   ping: { assignmentId: string; fix: Fix };
+  message: { conversationId: string; text: string };
   consent: { location: boolean };
 }
 

@@ -1,4 +1,4 @@
-/** Whose sockets something is for. `organisers` and `everyone` are those of the current agency. */
+/** The recipients of an event. `organisers` and `everyone` are limited to the current agency. */
 export interface Audience {
   everyone?: boolean;
   organisers?: boolean;
@@ -6,12 +6,14 @@ export interface Audience {
   sessionIds?: readonly string[];
 }
 
-export const roomsOf = (
+export const getMemberRoom = (memberId: string): string => `member:${memberId}`;
+
+export const getRooms = (
   { everyone, organisers, memberIds = [], sessionIds = [] }: Audience,
   agencyId?: string,
 ): string[] => [
   ...(everyone ? [`agency:${agencyId}`] : []),
   ...(organisers ? [`organisers:${agencyId}`] : []),
-  ...memberIds.map((id) => `member:${id}`),
+  ...memberIds.map(getMemberRoom),
   ...sessionIds.map((id) => `session:${id}`),
 ];
