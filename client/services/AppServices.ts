@@ -10,7 +10,7 @@ import { devicePosition, type PositionSource } from './position';
 import { registerAttendanceSenders } from './queue/attendanceSenders';
 import { createQueue } from './queue/createQueue';
 import type { Queue } from './queue/Queue';
-import { beforeCache, createReadCache, type ReadCache } from './readCache';
+import { withCacheEviction, createReadCache, type ReadCache } from './readCache';
 import { createRealtime, type Realtime } from './realtime';
 import { secretStore } from './secretStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
@@ -46,7 +46,7 @@ export const thisDevice: Device = {
 /** The services of an app on this device that talks to this server. */
 export function connectServices(serverUrl: string, device: Device): AppServices {
   const cache = createReadCache(device.storage);
-  const storage = beforeCache(device.storage, cache);
+  const storage = withCacheEviction(device.storage, cache);
   const session = createSessionStore(storage);
   const connection = createConnection(storage);
   const api = createHttpApiClient(serverUrl, session, connection);

@@ -1,80 +1,93 @@
 import { sumOf } from '@salver/core/collections';
-import type { Instant } from '@salver/core/rules/time';
+import { DAY, type Instant } from '@salver/core/rules/time';
 import { exclusively } from './exclusively';
 import { keysWithPrefix, readJson, type KeyValueStore } from './KeyValueStore';
 
 const PREFIX = 'cache.';
-/** In characters. Android stores 6 MB in all, and cannot read back a value of over 2 MB. */
-const LARGEST_ENTRY = 600_000;
-const LARGEST_TOTAL = 2_000_000;
+/** In characters. Android stores 6 MB in total, and cannot read a value larger than 2 MB. */
+const MAX_ENTRY_SIZE = 600_000;
+const MAX_TOTAL_SIZE = 2_000_000;
+/** An entry this much older than the newest one is no longer prefetched, and loses its priority. */
+const MAX_ESSENTIAL_AGE = 8 * DAY;
 
 export interface CachedRead {
   data: unknown;
   readAt: Instant;
-  /** Needed offline, so it is the last to give way. */
+  /** Required offline, so it is evicted last. */
   essential: boolean;
 }
 
-/** The last answer to each read, for use offline. It is bounded, and may always be lost. */
+/** The last response to each read, for use offline. It is bounded, so any entry may be evicted. */
 export interface ReadCache {
   get(key: string): Promise<CachedRead | null>;
   put(key: string, entry: CachedRead): Promise<void>;
   remove(key: string): Promise<void>;
-  /** Drops the least needed entry to free storage, and tells whether there was one. */
-  giveWay(): Promise<boolean>;
+  /** Removes the entry with the lowest priority. Resolves to false if the cache is empty. */
+  evictEntry(): Promise<boolean>;
   clear(): Promise<void>;
 }
 
-interface Footprint extends Omit<CachedRead, 'data'> {
+interface EntryMetadata extends Omit<CachedRead, 'data'> {
   key: string;
   size: number;
 }
 
-export function createReadCache(storage: KeyValueStore): ReadCache {
-  const known = new Map<string, Footprint>();
-  const read = (key: string): Promise<CachedRead | null> =>
-    readJson<CachedRead>(storage, key).catch(() => null);
-  const note = (key: string, { readAt, essential }: CachedRead, size: number): void =>
-    void known.set(key, { key, readAt, essential, size });
+/** Essential entries come last, largest first: the small ones include what start-up requires. */
+function sortForEviction(entries: EntryMetadata[]): EntryMetadata[] {
+  const newestReadAt = Math.max(...entries.map(({ readAt }) => readAt));
+  const hasPriority = ({ essential, readAt }: EntryMetadata): boolean =>
+    essential && newestReadAt - readAt <= MAX_ESSENTIAL_AGE;
+  return [
+    ...entries.filter((entry) => !hasPriority(entry)).sort((a, b) => a.readAt - b.readAt),
+    ...entries.filter(hasPriority).sort((a, b) => b.size - a.size),
+  ];
+}
 
-  /** What is stored, by this tab or another, with the least needed first. */
-  async function footprints(): Promise<Footprint[]> {
-    const keys = await keysWithPrefix(storage, PREFIX);
-    for (const key of keys.filter((candidate) => !known.has(candidate))) {
-      const entry = await read(key);
-      if (entry) note(key, entry, JSON.stringify(entry).length);
-      else await storage.removeItem(key);
-    }
-    return keys
-      .flatMap((key) => known.get(key) ?? [])
-      .sort((a, b) => Number(a.essential) - Number(b.essential) || a.readAt - b.readAt);
+export function createReadCache(storage: KeyValueStore): ReadCache {
+  const metadata = new Map<string, EntryMetadata>();
+  const readEntry = (key: string): Promise<CachedRead | null> =>
+    readJson<CachedRead>(storage, key).catch(() => null);
+
+  function setMetadata(key: string, { readAt, essential }: CachedRead, size: number): void {
+    metadata.set(key, { key, readAt, essential, size });
   }
 
-  async function store(key: string, entry: CachedRead): Promise<void> {
+  /** Lists the entries that any tab has stored, in eviction order. Removes unreadable ones. */
+  async function listEntries(): Promise<EntryMetadata[]> {
+    const keys = await keysWithPrefix(storage, PREFIX);
+    for (const key of keys.filter((candidate) => !metadata.has(candidate))) {
+      const entry = await readEntry(key);
+      if (entry) setMetadata(key, entry, JSON.stringify(entry).length);
+      else await storage.removeItem(key);
+    }
+    return sortForEviction(keys.flatMap((key) => metadata.get(key) ?? []));
+  }
+
+  async function writeEntry(key: string, entry: CachedRead): Promise<void> {
     const text = JSON.stringify(entry);
-    if (text.length > LARGEST_ENTRY) return storage.removeItem(key);
+    if (text.length > MAX_ENTRY_SIZE) return storage.removeItem(key);
     await storage.setItem(key, text);
-    note(key, entry, text.length);
-    const entries = await footprints();
-    let total = sumOf(entries, ({ size }) => size);
-    for (const leastNeeded of entries) {
-      if (total <= LARGEST_TOTAL) break;
-      await storage.removeItem(leastNeeded.key);
-      total -= leastNeeded.size;
+    setMetadata(key, entry, text.length);
+    const entries = await listEntries();
+    let totalSize = sumOf(entries, ({ size }) => size);
+    for (const candidate of entries) {
+      if (totalSize <= MAX_TOTAL_SIZE) break;
+      await storage.removeItem(candidate.key);
+      totalSize -= candidate.size;
     }
   }
 
   return {
-    get: (key) => read(PREFIX + key),
+    get: (key) => readEntry(PREFIX + key),
     put: (key, entry) =>
-      // With storage full, the answer is still on screen and only goes uncached.
-      exclusively('cache', () => store(PREFIX + key, entry)).catch(() => undefined),
+      // If storage is full, the response is still displayed but is not cached.
+      exclusively('cache', () => writeEntry(PREFIX + key, entry)).catch(() => undefined),
     remove: (key) => exclusively('cache', () => storage.removeItem(PREFIX + key)),
-    giveWay: () =>
+    evictEntry: () =>
       exclusively('cache', async () => {
-        const [leastNeeded] = await footprints();
-        if (leastNeeded) await storage.removeItem(leastNeeded.key);
-        return leastNeeded !== undefined;
+        const [candidate] = await listEntries();
+        if (candidate) await storage.removeItem(candidate.key);
+        return candidate !== undefined;
       }),
     clear: () =>
       exclusively('cache', async () => {
@@ -83,11 +96,11 @@ export function createReadCache(storage: KeyValueStore): ReadCache {
   };
 }
 
-/** The same storage, in which the cache gives way to every other write that finds it full. */
-export function beforeCache(storage: KeyValueStore, cache: ReadCache): KeyValueStore {
+/** Wraps `storage` so that a failed write evicts cache entries until it succeeds. */
+export function withCacheEviction(storage: KeyValueStore, cache: ReadCache): KeyValueStore {
   const setItem = (key: string, value: string): Promise<void> =>
     storage.setItem(key, value).catch(async (error: unknown) => {
-      if (!(await cache.giveWay())) throw error;
+      if (!(await cache.evictEntry())) throw error;
       return setItem(key, value);
     });
   return {

@@ -30,3 +30,7 @@ export const isTracked = ({ since, until }: TrackedTime, at: Instant): boolean =
 /** It measures both ways, so that a clock that is put back does not silence tracking. */
 export const isPingDue = (lastPingAt: Instant | null, at: Instant): boolean =>
   lastPingAt === null || Math.abs(at - lastPingAt) >= PING_INTERVAL;
+
+/** Whether several consecutive pings have been missed, so the worker may have moved. */
+export const isPositionStale = (position: { at: string }, now: Instant): boolean =>
+  now - toInstant(position.at) > 5 * PING_INTERVAL;

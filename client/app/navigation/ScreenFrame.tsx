@@ -25,7 +25,10 @@ export function ScreenFrame({ title, root, overTabBar, children }: ScreenFramePr
       title: t(title),
       overTabBar,
       onBack: root ? undefined : navigate.back,
-      openUnsent: navigate.canOpen('Unsent') ? () => navigate('Unsent') : undefined,
+      openUnsent:
+        title !== 'attendance.unsent.title' && navigate.canOpen('Unsent')
+          ? () => navigate('Unsent')
+          : undefined,
     }),
     [t, title, root, overTabBar, navigate],
   );

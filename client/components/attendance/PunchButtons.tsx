@@ -13,6 +13,8 @@ import { usePunch } from './usePunch';
 
 /** A check-out cannot be undone, so one this long before the scheduled end is confirmed first. */
 const EARLY_CHECK_OUT_MARGIN = 60 * MINUTE;
+/** So is one this soon after the check-in, whose button was in the same position. */
+const DOUBLE_TAP_WINDOW = 10 * SECOND;
 
 interface PunchButtonsProps {
   entry: BookedShift;
@@ -46,6 +48,7 @@ export function PunchButtons({ entry, roster, large }: PunchButtonsProps): React
 
   async function confirmAndCheckOut(): Promise<void> {
     const isEarly = now < toInstant(shift.endsAt) - EARLY_CHECK_OUT_MARGIN;
+    const isDoubleTap = attendance && now < toInstant(attendance.checkInAt) + DOUBLE_TAP_WINDOW;
     const question = {
       title: t('attendance.earlyCheckOut.title'),
       message: t('attendance.earlyCheckOut.message', {
@@ -53,7 +56,7 @@ export function PunchButtons({ entry, roster, large }: PunchButtonsProps): React
       }),
       action: t('attendance.checkOut'),
     };
-    if (!isEarly || (await confirm(question))) checkOut();
+    if ((!isEarly && !isDoubleTap) || (await confirm(question))) checkOut();
   }
 
   return (

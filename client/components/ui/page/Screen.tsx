@@ -16,6 +16,7 @@ import { LeaveGuard } from './LeaveGuard';
 import { OfflineBanner } from './OfflineBanner';
 import { FrameContext, PageContext } from './PageContext';
 import { Scroller } from './Scroller';
+import { TrackingIndicator } from './TrackingIndicator';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const WIDTHS = { content: 1200, form: 640, narrow: 400, full: undefined };
@@ -92,6 +93,7 @@ export function Screen({
     maxWidth: most && most + 2 * space.gutter,
     alignSelf: 'center',
   };
+  const bannerStyle = [column, underBar ? styles.bannerUnderBar : styles.banner];
   const headerActions = (
     <>
       {actions}
@@ -115,10 +117,11 @@ export function Screen({
             column={column}
           />
         )}
+        {!bare && <TrackingIndicator style={bannerStyle} />}
         <OfflineBanner
           readAt={read?.readAt ?? reported.readAt}
           stale={Boolean((read?.refusal && read.data) || reported.stale)}
-          style={[column, underBar ? styles.bannerUnderBar : styles.banner]}
+          style={bannerStyle}
         />
         {toolbar ? (
           <Stack style={[column, styles.toolbar, underBar && styles.toolbarUnderBar]}>
