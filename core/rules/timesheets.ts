@@ -1,17 +1,22 @@
 import type { ProblemKey } from '../api/refusal';
 import { REVIEW_FLAGS } from './attendanceFlags';
 import { CLOCK_TOLERANCE, type ShiftTimes } from './checkIn';
+import { paidHours } from './hours';
 import {
   addDays,
+  addMonths,
   DAY,
   instantAt,
   localDate,
   localTime,
   MINUTE,
+  monthOf,
   spanOf,
   toInstant,
   toIso,
+  type DateRange,
   type Instant,
+  type LocalDate,
   type LocalTime,
 } from './time';
 
@@ -58,6 +63,16 @@ interface ApprovalCandidate extends RowTimes, ShiftTimes {
   locked: boolean;
   claim: 'pending' | 'accepted' | 'rejected' | null;
   issues: readonly RowIssue[];
+}
+
+/** The paid hours of a row, or null until it has both times. */
+export function getRowHours({
+  inAt,
+  outAt,
+  breakMin,
+}: RowTimes & { breakMin: number }): number | null {
+  if (inAt === null || outAt === null) return null;
+  return paidHours({ start: toInstant(inAt), end: toInstant(outAt) }, breakMin);
 }
 
 function isNearShift(at: string, shift: ShiftTimes): boolean {
@@ -146,4 +161,11 @@ export function resolveClockTimes(
   if (outTime === inTime) return { inAt, outAt: inAt };
   const end = listOccurrences(outTime, start, timeZone).find((at) => at >= start);
   return { inAt, outAt: toIso(end ?? start) };
+}
+
+/** The whole months from the oldest pending row to today, limited to the last twelve. */
+export function getDefaultRange(oldestPendingDate: LocalDate, today: LocalDate): DateRange {
+  const earliestDate = addMonths(today, -11);
+  const start = oldestPendingDate < earliestDate ? earliestDate : oldestPendingDate;
+  return { from: monthOf(start < today ? start : today).from, to: monthOf(today).to };
 }

@@ -169,7 +169,7 @@ const correction = z.object({
 });
 export type Correction = z.infer<typeof correction>;
 
-const newRow = correction.extend({ shiftId: id('shift'), memberId: id('member'), outAt: instant });
+const newRow = correction.extend({ shiftId: id('shift'), memberId: id('member') });
 export type NewRow = z.infer<typeof newRow>;
 
 export const timesheetRoutes = {

@@ -136,6 +136,7 @@ export async function addRow(
   await lockMember(scope, memberId);
   const shift = await getShift(scope, shiftId);
   validateCorrection(scope, shift, values);
+  if (values.outAt === null) throw invalidField('outAt', 'required');
 
   const assignmentId = await ensureAssignment(scope, shift, memberId);
   const inserted = await db

@@ -1,0 +1,162 @@
+import type { TimesheetPage } from '@salver/core/api/routes/timesheets';
+import { MAX_TIMESHEET_ROWS } from '@salver/core/rules/timesheets';
+import { useState, type ReactNode } from 'react';
+import { AddRowSheet } from '@/components/timesheets/AddRowSheet';
+import { ApproveCleanButton, SelectionActions } from '@/components/timesheets/BulkActions';
+import { ReviewSheet } from '@/components/timesheets/ReviewSheet';
+import { RowList } from '@/components/timesheets/RowList';
+import { ScopeFilters, StateFilter } from '@/components/timesheets/TimesheetFilters';
+import { useTimesheets } from '@/components/timesheets/useTimesheets';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  ReadView,
+  Row,
+  Screen,
+  SearchField,
+  Stack,
+  StatStrip,
+  joinParts,
+  space,
+  useLayout,
+  type Stat,
+} from '@/components/ui';
+import { useCan } from '@/contexts/MembershipContext';
+import { useFormat } from '@/hooks/useFormat';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useParams, useSetParams } from '@/hooks/useParams';
+import { useText } from '@/hooks/useText';
+
+export default function TimesheetsScreen(): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const navigate = useNavigate();
+  const setParams = useSetParams();
+  const { assignmentId } = useParams('Timesheets');
+  const canManage = useCan('manage');
+  const isWide = useLayout() === 'wide';
+  const [search, setSearch] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const { filter, state, filterKey, read, matchCount, loadMore } = useTimesheets(search);
+  const [selection, setSelection] = useState({ filterKey, ids: new Set<string>() });
+
+  const { rows = [], shift = null } = read.data ?? {};
+  const selectedRows =
+    selection.filterKey === filterKey
+      ? rows.filter((row) => selection.ids.has(row.assignmentId))
+      : [];
+  const selectedIds = selectedRows.map((row) => row.assignmentId);
+  const selectRows = (ids: string[]): void => setSelection({ filterKey, ids: new Set(ids) });
+
+  function clearFilters(): void {
+    setSearch('');
+    setParams({ state: undefined, issue: undefined, eventId: undefined, jobTitleId: undefined });
+  }
+
+  function renderFooter({ counts }: TimesheetPage): ReactNode {
+    if (selectedRows.length > 0) {
+      return <SelectionActions rows={selectedRows} onClear={() => selectRows([])} />;
+    }
+    if (counts.clean > 0) return <ApproveCleanButton filter={filter} count={counts.clean} />;
+    if (counts.review > 0 || counts.approved === 0) return null;
+    return (
+      <Button
+        label={t('timesheets.goToPayroll')}
+        icon="arrow-right"
+        variant="tinted"
+        onPress={() => navigate.backTo('Payroll')}
+      />
+    );
+  }
+
+  function buildStats({ counts, hours }: TimesheetPage): Stat[] {
+    return [
+      { label: t('timesheets.stateFilters.review'), value: counts.review, tone: 'amber' },
+      { label: t('timesheets.stateFilters.approved'), value: counts.approved, tone: 'green' },
+      { label: t('common.hours'), value: format.number(hours) },
+    ];
+  }
+
+  const isFiltered = [state, filter.issue, filter.eventId, filter.jobTitleId, search].some(Boolean);
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="filter"
+      title={t('timesheets.noMatches')}
+      action={{ label: t('timesheets.clearFilters'), onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon="clipboard"
+      title={t('timesheets.empty')}
+      message={t('timesheets.emptyHint')}
+    />
+  );
+  const searchField = (
+    <SearchField
+      label={t('timesheets.search')}
+      value={search}
+      onChange={setSearch}
+      maxLength={100}
+    />
+  );
+  const toolbar = isWide ? (
+    <Row gap={space.lg}>
+      <Stack grow>
+        <ScopeFilters filter={filter} />
+      </Stack>
+      {searchField}
+    </Row>
+  ) : (
+    <>
+      {searchField}
+      <ScopeFilters filter={filter} />
+    </>
+  );
+  const addAction = { label: t('timesheets.addRow'), onPress: () => setIsAdding(true) };
+
+  return (
+    <Screen
+      fill
+      read={read}
+      subtitle={
+        shift
+          ? joinParts(format.date(shift.date, 'weekday'), shift.jobTitle, shift.eventName)
+          : undefined
+      }
+      actions={canManage && !isWide && <IconButton icon="plus" {...addAction} />}
+      fab={canManage && isWide && addAction}
+      toolbar={toolbar}
+      footer={canManage && read.data && renderFooter(read.data)}
+    >
+      <ReadView read={read}>
+        {(page) => (
+          <>
+            <RowList
+              rows={rows}
+              selection={canManage ? { keys: selectedIds, onChange: selectRows } : undefined}
+              onRowPress={(row) => setParams({ assignmentId: row.assignmentId })}
+              onEndReached={loadMore}
+              empty={emptyState}
+              header={
+                <>
+                  <StatStrip stats={buildStats(page)} />
+                  <StateFilter state={state} counts={page.counts} />
+                </>
+              }
+              footer={
+                rows.length === MAX_TIMESHEET_ROWS &&
+                matchCount > rows.length && (
+                  <Banner message={t('timesheets.truncated', { limit: rows.length })} />
+                )
+              }
+            />
+            {assignmentId ? <ReviewSheet assignmentId={assignmentId} rows={rows} /> : null}
+          </>
+        )}
+      </ReadView>
+      {isAdding && <AddRowSheet initialShift={shift} onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { TimesheetFilter, TimesheetPage } from '@salver/core/api/routes/timesheets';
+import { sumOf } from '@salver/core/collections';
+import type { LocalDate } from '@salver/core/rules/time';
+import {
+  getDefaultRange,
+  MAX_TIMESHEET_ROWS,
+  ROW_ISSUES,
+  ROW_STATES,
+  TIMESHEET_PAGE_SIZE,
+  type RowState,
+} from '@salver/core/rules/timesheets';
+import { readDate } from '@salver/core/rules/typedInput';
+import { useEffect, useState } from 'react';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useParams, useSetParams } from '@/hooks/useParams';
+import { useRead, type Read } from '@/hooks/useRead';
+import { useToday } from '@/hooks/useToday';
+
+const RELOAD_THROTTLE_MS = 500;
+
+interface Timesheets {
+  filter: TimesheetFilter;
+  state: RowState | undefined;
+  /** Changes whenever `filter` or `state` does. */
+  filterKey: string;
+  read: Read<TimesheetPage>;
+  /** The number of rows that match `filter` and `state`, loaded or not. */
+  matchCount: number;
+  loadMore(): void;
+}
+
+function parseDateParam(param = ''): LocalDate | undefined {
+  const reading = readDate(param, 'ymd');
+  return reading && 'value' in reading ? reading.value : undefined;
+}
+
+/** Stores the default range in the URL, so that approving the oldest rows does not move it. */
+function useDefaultRange(isNeeded: boolean): void {
+  const setParams = useSetParams();
+  const today = useToday();
+  const pending = useRead('GET /timesheets/pending', {}, { throttleMs: RELOAD_THROTTLE_MS });
+  const isLoaded = !pending.fetching && Boolean(pending.data ?? pending.refusal);
+  const oldestDate = pending.data?.oldestDate ?? today;
+  useEffect(() => {
+    if (isNeeded && isLoaded) setParams({ ...getDefaultRange(oldestDate, today) });
+  }, [isNeeded, isLoaded, oldestDate, today, setParams]);
+}
+
+/** Reads the rows for the filter in the Timesheets screen's URL. */
+export function useTimesheets(search: string): Timesheets {
+  const params = useParams('Timesheets');
+  const { shiftId, eventId, jobTitleId } = params;
+  const from = parseDateParam(params.from);
+  const to = parseDateParam(params.to);
+  const hasScope = Boolean(shiftId ?? (from && to));
+  useDefaultRange(!hasScope);
+
+  const state = ROW_STATES.find((candidate) => candidate === params.state);
+  const filter: TimesheetFilter = {
+    ...(shiftId ? { shiftId } : { from, to, eventId, jobTitleId }),
+    issue: ROW_ISSUES.find((candidate) => candidate === params.issue),
+    search: useDebounced(search.trim()) || undefined,
+  };
+  const filterKey = JSON.stringify([filter, state]);
+  const [paging, setPaging] = useState({ filterKey, limit: TIMESHEET_PAGE_SIZE });
+  const limit = paging.filterKey === filterKey ? paging.limit : TIMESHEET_PAGE_SIZE;
+  const isCacheable = !filter.search && limit === TIMESHEET_PAGE_SIZE;
+  const read = useRead(
+    'GET /timesheets',
+    { query: { ...filter, state, limit } },
+    {
+      skip: !hasScope,
+      holdPrevious: true,
+      keep: isCacheable ? 'recent' : 'never',
+      throttleMs: RELOAD_THROTTLE_MS,
+    },
+  );
+
+  const matchCount = sumOf(state ? [state] : ROW_STATES, (name) => read.data?.counts[name] ?? 0);
+  function loadMore(): void {
+    if (read.fetching || read.refusal || limit >= matchCount) return;
+    setPaging({ filterKey, limit: Math.min(2 * limit, MAX_TIMESHEET_ROWS) });
+  }
+  return { filter, state, filterKey, read, matchCount, loadMore };
+}
