@@ -106,5 +106,11 @@ export function monthOf(date: LocalDate): DateRange {
 export const datesIn = ({ from, to }: DateRange): LocalDate[] =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 
+/** Whether untrusted text, such as a URL parameter, is a real date within `SUPPORTED_DATES`. */
+export const isSupportedDate = (text: string | undefined): text is LocalDate =>
+  text !== undefined &&
+  moment.utc(text, 'YYYY-MM-DD', true).isValid() &&
+  isWithin(text, SUPPORTED_DATES);
+
 export const isWithin = (date: LocalDate, { from, to }: DateRange): boolean =>
   from <= date && date <= to;

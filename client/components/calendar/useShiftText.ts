@@ -1,4 +1,6 @@
 import type { CalendarShift, DisplayStatus } from '@salver/core/rules/calendar';
+import { countSlots } from '@salver/core/rules/calendarView';
+import type { LocalDate } from '@salver/core/rules/time';
 import { joinParts } from '@/components/ui';
 import { useCan } from '@/contexts/MembershipContext';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,6 +14,10 @@ interface ShiftText {
   formatStaffing(shift: CalendarShift): string;
   /** The accessible name of a shift's card or block. */
   formatLabel(shift: CalendarShift, status: DisplayStatus): string;
+  /** "4 shifts · 9 of 12 booked". A worker gets the shift count only. */
+  formatSummary(shifts: CalendarShift[]): string;
+  /** The accessible name of a day in a grid. */
+  formatDayLabel(date: LocalDate, shifts: CalendarShift[]): string;
 }
 
 export function useShiftText(): ShiftText {
@@ -43,5 +49,17 @@ export function useShiftText(): ShiftText {
     return parts.join(', ');
   }
 
-  return { formatTimes, formatStaffing, formatLabel };
+  function formatSummary(shifts: CalendarShift[]): string {
+    if (shifts.length === 0) return t('calendar.freeDay');
+    const { accepted, headcount } = countSlots(shifts);
+    return joinParts(
+      t('calendar.shifts', { count: shifts.length }),
+      isOrganiser && headcount > 0 && t('calendar.booked', { accepted, headcount }),
+    );
+  }
+
+  const formatDayLabel = (date: LocalDate, shifts: CalendarShift[]): string =>
+    `${format.date(date, 'long')}, ${formatSummary(shifts)}`;
+
+  return { formatTimes, formatStaffing, formatLabel, formatSummary, formatDayLabel };
 }

@@ -35,6 +35,12 @@ export const calendar = {
   newEventOn: 'Plan an event on {{date}}',
   freeDay: 'No shifts',
   empty: { month: 'No shifts this month', week: 'No shifts this week', day: 'No shifts this day' },
+  noLaterShifts: {
+    month: 'No more shifts this month',
+    week: 'No more shifts this week',
+    day: 'No more shifts this day',
+  },
+  showAll: 'Show all shifts',
   emptyForOrganiser: 'Create an event, and its shifts appear here.',
   emptyForWorker: 'Offers and the shifts that you accept appear here.',
   noMatches: 'No shifts match these filters',

@@ -136,7 +136,6 @@ export const events = {
     series: 'Recurring shifts',
     showOnCalendar: 'Show on the calendar',
     chat: 'Event chat',
-    crewBonus: 'Bonus for the crew',
     close: 'Close event',
     closeTitle: 'Close this event?',
     closeMessage: 'It moves to the closed events. You can reopen it.',

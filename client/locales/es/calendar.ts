@@ -41,6 +41,12 @@ export const calendar: typeof en = {
     week: 'No hay turnos esta semana',
     day: 'No hay turnos este día',
   },
+  noLaterShifts: {
+    month: 'No hay más turnos este mes',
+    week: 'No hay más turnos esta semana',
+    day: 'No hay más turnos este día',
+  },
+  showAll: 'Ver todos los turnos',
   emptyForOrganiser: 'Crea un evento y sus turnos aparecerán aquí.',
   emptyForWorker: 'Aquí aparecen las ofertas y los turnos que aceptes.',
   noMatches: 'Ningún turno coincide con estos filtros',

@@ -140,7 +140,6 @@ export const events: typeof en = {
     series: 'Turnos recurrentes',
     showOnCalendar: 'Ver en el calendario',
     chat: 'Chat del evento',
-    crewBonus: 'Bonificación para el equipo',
     close: 'Cerrar evento',
     closeTitle: '¿Cerrar este evento?',
     closeMessage: 'Pasa a los eventos cerrados. Podrás reabrirlo.',

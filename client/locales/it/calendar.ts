@@ -41,6 +41,12 @@ export const calendar: typeof en = {
     week: 'Nessun turno questa settimana',
     day: 'Nessun turno in questo giorno',
   },
+  noLaterShifts: {
+    month: 'Nessun altro turno questo mese',
+    week: 'Nessun altro turno questa settimana',
+    day: 'Nessun altro turno in questo giorno',
+  },
+  showAll: 'Mostra tutti i turni',
   emptyForOrganiser: 'Crea un evento e i suoi turni compariranno qui.',
   emptyForWorker: 'Qui compaiono le offerte e i turni che accetti.',
   noMatches: 'Nessun turno corrisponde a questi filtri',

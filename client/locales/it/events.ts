@@ -139,7 +139,6 @@ export const events: typeof en = {
     series: 'Turni ricorrenti',
     showOnCalendar: 'Mostra nel calendario',
     chat: 'Chat dell’evento',
-    crewBonus: 'Bonus per la squadra',
     close: 'Chiudi evento',
     closeTitle: 'Chiudere questo evento?',
     closeMessage: 'Passa tra gli eventi chiusi. Potrai riaprirlo.',

@@ -1,0 +1,71 @@
+import type { FullEvent } from '@salver/core/api/routes/events';
+import { isWithin } from '@salver/core/rules/time';
+import { useState, type ReactNode } from 'react';
+import { CrewBonusSheet } from '@/components/payroll/CrewBonusSheet';
+import { Menu, MenuRow } from '@/components/ui';
+import { useCan } from '@/contexts/MembershipContext';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useText } from '@/hooks/useText';
+import { useToday } from '@/hooks/useToday';
+import { CopyEventSheet } from './CopyEventSheet';
+import { useEventActions } from './useEventActions';
+
+export function EventMenu({ event }: { event: FullEvent }): ReactNode {
+  const t = useText();
+  const navigate = useNavigate();
+  const today = useToday();
+  const isManager = useCan('manage');
+  const { closeEvent, deleteDraft } = useEventActions(event);
+  const [openSheet, setOpenSheet] = useState<'copy' | 'bonus'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const { id: eventId, clientId, status, startDate, endDate } = event;
+  const calendarDate = isWithin(today, { from: startDate, to: endDate }) ? today : startDate;
+  return (
+    <>
+      <Menu>
+        <MenuRow
+          icon="calendar"
+          tone="blue"
+          title={t('events.detail.showOnCalendar')}
+          onPress={() => navigate('Calendar', { date: calendarDate, eventId })}
+        />
+        {isManager && event.accepted > 0 && (
+          <MenuRow
+            icon="gift"
+            tone="amber"
+            title={t('payroll.adjustments.forCrew')}
+            onPress={() => setOpenSheet('bonus')}
+          />
+        )}
+        {isManager && clientId !== null && (
+          <MenuRow
+            icon="briefcase"
+            tone="blue"
+            title={t('common.client')}
+            hint={event.clientName ?? undefined}
+            onPress={() => navigate('Client', { clientId })}
+          />
+        )}
+        <MenuRow
+          icon="copy"
+          tone="violet"
+          title={t('events.copy.title')}
+          onPress={() => setOpenSheet('copy')}
+        />
+        {status === 'published' && (
+          <MenuRow icon="lock" danger title={t('events.detail.close')} onPress={closeEvent.run} />
+        )}
+        {status === 'draft' && (
+          <MenuRow
+            icon="trash-2"
+            danger
+            title={t('events.detail.delete')}
+            onPress={deleteDraft.run}
+          />
+        )}
+      </Menu>
+      {openSheet === 'copy' && <CopyEventSheet event={event} onClose={closeSheet} />}
+      {openSheet === 'bonus' && <CrewBonusSheet eventId={eventId} onClose={closeSheet} />}
+    </>
+  );
+}
