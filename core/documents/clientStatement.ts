@@ -8,7 +8,7 @@ import { renderTable } from './htmlTable';
 import {
   renderAmount,
   renderFields,
-  renderFooter,
+  renderNote,
   renderLetterhead,
   renderNotice,
   renderPage,
@@ -22,7 +22,7 @@ const getColumns = ({ t }: DocumentContext): Column<TableRow>[] => [
   { header: t('event'), kind: 'text', value: (line) => line.eventName },
   { header: t('jobTitle'), kind: 'text', value: (line) => line.jobTitle },
   { header: t('staff'), kind: 'number', value: (line) => line.attendanceCount },
-  { header: t('hours'), kind: 'number', value: (line) => line.hours },
+  { header: t('hours'), kind: 'hours', value: (line) => line.hours },
   { header: t('rate'), kind: 'money', value: (line) => line.charge?.hourlyRate },
   { header: t('amount'), kind: 'money', value: (line) => line.charge?.amount },
 ];
@@ -50,7 +50,7 @@ export function buildClientStatementDocument(
       renderTable(context, buildTable<TableRow>(title, [...lines, totalsRow], columns)),
       html`<div class="closing">
         <div class="summary">${renderAmount(context, t('totalBeforeTax'), amount, 'total')}</div>
-        ${renderFooter(context, t('statementNote'))}
+        ${renderNote(context, t('statementNote'))}
       </div>`,
     ];
     return renderPage(context, { title, articles: [html`${sections}`] });

@@ -24,6 +24,8 @@ export interface DocumentContext {
   today: LocalDate;
   t: Translate<LabelKey>;
   format: Format;
+  /** Always writes two decimals, so that a column aligns. */
+  formatHours(hours: number): string;
   formatMoney(amount: Decimal): string;
 }
 
@@ -35,6 +37,7 @@ export function createDocumentContext(
 ): DocumentContext {
   const { t } = voiceFor(language);
   const format = formatFor(locale);
+  const hoursFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
   // A large payroll looks up the same few labels tens of thousands of times.
   const getLabel = remembered((key: LabelKey) => t(`documents.${key}`));
   return {
@@ -42,6 +45,7 @@ export function createDocumentContext(
     today: localDate(now, agency.timeZone),
     t: (key, values) => (values ? t(`documents.${key}`, values) : getLabel(key)),
     format,
+    formatHours: (hours) => hoursFormat.format(hours),
     formatMoney: (amount) => format.money(amount, agency.currency),
   };
 }

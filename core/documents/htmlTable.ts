@@ -7,18 +7,21 @@ const CELL_CLASSES: Record<CellKind, string> = {
   date: 'nowrap',
   dateTime: 'nowrap',
   number: 'numeric',
+  hours: 'numeric',
   money: 'numeric',
   percent: 'numeric',
 };
 
 function formatCell(context: DocumentContext, kind: CellKind, value: CellValue): HtmlValue {
-  const { format, formatMoney } = context;
+  const { format, formatHours, formatMoney } = context;
   if (value === null || value === undefined) return '';
   switch (kind) {
     case 'text':
       return isolateText(String(value));
     case 'number':
       return format.number(Number(value));
+    case 'hours':
+ return formatHours(Number(value));
     case 'money':
       return formatMoney(String(value));
     case 'percent':

@@ -91,5 +91,5 @@ export function renderAmount(
   </p>`;
 }
 
-export const renderFooter = ({ t, format, today }: DocumentContext, note: string): Html =>
-  html`<footer class="muted">${note} ${t('createdOn', { date: format.date(today) })}</footer>`;
+export const renderNote = ({ t, format, today }: DocumentContext, note: string): Html =>
+  html`<p class="note muted">${note} ${t('createdOn', { date: format.date(today) })}</p>`;

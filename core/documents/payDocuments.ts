@@ -5,7 +5,7 @@ import type { DocumentContext } from './context';
 import { buildBaseName, type ExportDocument } from './ExportDocument';
 import { html } from './html';
 import { renderTable } from './htmlTable';
-import { renderFields, renderFooter, renderLetterhead, renderNotice, renderPage } from './layout';
+import { renderFields, renderNote, renderLetterhead, renderNotice, renderPage } from './layout';
 import { buildLinesTable, buildPayrollTable, buildReceiptsTable } from './paySheets';
 import { renderPayslip, renderReceipt } from './payslip';
 import type { Table } from './table';
@@ -81,7 +81,7 @@ function appendColumnTotals({ t, agency }: DocumentContext, table: Table): Table
   const totals = table.columns.map(({ kind }, index) => {
     const values = table.rows.map((row) => row[index]);
     if (kind === 'money') return sumMoney(values.map(String), agency.currency);
-    if (kind === 'number') return sumOf(values, Number);
+    if (kind === 'hours') return sumOf(values, Number);
     return index === 0 ? t('total') : null;
   });
   return { ...table, rows: [...table.rows, totals] };
@@ -106,8 +106,8 @@ export function buildPayrollDocument(
       renderLetterhead(context, title, period),
       period.status === 'open' && renderNotice(t('draftNotice')),
       fields,
+      renderNote(context, t('grossNote')),
       renderTable(context, table),
-      renderFooter(context, t('grossNote')),
     ];
     return renderPage(context, { title, articles: [html`${sections}`] });
   }

@@ -28,8 +28,8 @@ export function buildPayrollTable(context: DocumentContext, statements: PayState
   const { t, agency } = context;
   const columns: Column<PayrollLine>[] = [
     ...getWorkerColumns(context),
-    { header: t('hours'), kind: 'number', value: (line) => line.hours },
-    { header: t('overtimeHours'), kind: 'number', value: (line) => line.overtimeHours },
+    { header: t('hours'), kind: 'hours', value: (line) => line.hours },
+    { header: t('overtimeHours'), kind: 'hours', value: (line) => line.overtimeHours },
     { header: t('gross'), kind: 'money', value: (line) => line.gross },
     { header: t('bonuses'), kind: 'money', value: (line) => line.bonuses },
     { header: t('vouchers'), kind: 'money', value: (line) => line.vouchers },

@@ -5,7 +5,7 @@ import { renderHeaderRow } from './htmlTable';
 import {
   renderAmount,
   renderFields,
-  renderFooter,
+  renderNote,
   renderLetterhead,
   renderNotice,
   type Field,
@@ -19,7 +19,7 @@ function formatWorkedTime({ agency, t, format }: DocumentContext, shift: PaidShi
 }
 
 function renderShift(context: DocumentContext, shift: PaidShift): Html {
-  const { t, format, formatMoney } = context;
+  const { t, format, formatHours, formatMoney } = context;
   const unpaid = { kind: 'base', hours: 0, rate: shift.hourlyRate, amount: shift.gross } as const;
   const parts = shift.parts.length > 0 ? shift.parts : [unpaid];
   const renderParts = (getText: (part: PaidShift['parts'][number]) => string): Html[] =>
@@ -31,7 +31,7 @@ function renderShift(context: DocumentContext, shift: PaidShift): Html {
       <p class="muted">${formatWorkedTime(context, shift)}</p>
     </td>
     <td class="nowrap">${renderParts((part) => t(`kinds.${part.kind}`))}</td>
-    <td class="numeric">${renderParts((part) => format.number(part.hours))}</td>
+    <td class="numeric">${renderParts((part) => formatHours(part.hours))}</td>
     <td class="numeric">${renderParts((part) => formatMoney(part.rate))}</td>
     <td class="numeric">${renderParts((part) => formatMoney(part.amount))}</td>
   </tr>`;
@@ -59,7 +59,7 @@ function renderLines(context: DocumentContext, statement: PayStatement): Html {
         { header: t('date'), kind: 'date' },
         { header: t('detail'), kind: 'text' },
         { header: t('kind'), kind: 'text' },
-        { header: t('hours'), kind: 'number' },
+        { header: t('hours'), kind: 'hours' },
         { header: t('rate'), kind: 'money' },
         { header: t('amount'), kind: 'money' },
       ])}
@@ -108,7 +108,7 @@ export function renderPayslip(context: DocumentContext, statement: PayStatement)
     ${statement.replaced && renderNotice(t('replacedNotice'))}
     ${renderFields(getWorkerFields(context, statement))} ${renderLines(context, statement)}
     <div class="closing">
-      ${renderSummary(context, statement)} ${renderFooter(context, t('grossNote'))}
+      ${renderSummary(context, statement)} ${renderNote(context, t('grossNote'))}
     </div>`;
 }
 
@@ -129,6 +129,6 @@ export function renderReceipt(context: DocumentContext, statement: PayStatement)
         <p>${t('agencySignature')}</p>
         <p>${t('workerSignature')}</p>
       </div>
-      ${renderFooter(context, t('grossNote'))}
+      ${renderNote(context, t('grossNote'))}
     </div>`;
 }

@@ -7,7 +7,7 @@ import type { DocumentContext } from './context';
 import { buildBaseName, type ExportDocument } from './ExportDocument';
 import { html } from './html';
 import { renderTable } from './htmlTable';
-import { renderFields, renderFooter, renderLetterhead, renderNotice, renderPage } from './layout';
+import { renderFields, renderNote, renderLetterhead, renderNotice, renderPage } from './layout';
 import { buildTable, type Column } from './table';
 
 export interface ReportDetails extends Report, DateRange {
@@ -18,6 +18,8 @@ export interface ReportDetails extends Report, DateRange {
   unapprovedRowCount: number;
 }
 
+const MAX_PORTRAIT_COLUMNS = 8;
+
 type TableRow = Partial<ReportRow>;
 
 function getColumns({ t }: DocumentContext, report: ReportDetails): Column<TableRow>[] {
@@ -27,8 +29,8 @@ function getColumns({ t }: DocumentContext, report: ReportDetails): Column<Table
   ];
   const quantities: Column<TableRow>[] = [
     { header: t('shiftsWorked'), kind: 'number', value: (row) => row.attendanceCount },
-    { header: t('hours'), kind: 'number', value: (row) => row.hours },
-    { header: t('overtimeHours'), kind: 'number', value: (row) => row.overtimeHours },
+    { header: t('hours'), kind: 'hours', value: (row) => row.hours },
+    { header: t('overtimeHours'), kind: 'hours', value: (row) => row.overtimeHours },
   ];
   if (groupBy === 'worker') {
     return [
@@ -55,7 +57,7 @@ function getColumns({ t }: DocumentContext, report: ReportDetails): Column<Table
     { header: t('marginPercent'), kind: 'percent', value: getMarginRatio },
   );
   if (totals.unratedHours > 0) {
-    columns.push({ header: t('unratedHours'), kind: 'number', value: (row) => row.unratedHours });
+    columns.push({ header: t('unratedHours'), kind: 'hours', value: (row) => row.unratedHours });
   }
   return columns;
 }
@@ -90,10 +92,10 @@ export function buildReportDocument(
         [t('cost'), formatMoney(totals.total)],
         [t('margin'), margin && formatMoney(margin)],
       ]),
+      renderNote(context, margin ? `${t('costNote')} ${t('marginNote')}` : t('costNote')),
       renderTable(context, buildTable(title, [...rows, { ...totals, name: t('total') }], columns)),
-      renderFooter(context, margin ? `${t('costNote')} ${t('marginNote')}` : t('costNote')),
     ];
-    const landscape = groupBy === 'event';
+    const landscape = columns.length > MAX_PORTRAIT_COLUMNS;
     return renderPage(context, { title, articles: [html`${sections}`], landscape });
   }
 

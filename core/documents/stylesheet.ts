@@ -48,7 +48,7 @@ header {
 h1 { font-size: 17pt; line-height: 1.2; color: var(--primary); }
 .muted { color: var(--muted); font-size: 8pt; font-weight: 400; }
 
-dl { display: flex; gap: 28pt; margin-top: 14pt; }
+dl { display: flex; flex-wrap: wrap; gap: 8pt 28pt; margin-top: 14pt; }
 dt { color: var(--muted); font-size: 8pt; white-space: nowrap; }
 dd { font-size: 11pt; font-weight: 700; }
 .notice {
@@ -77,5 +77,5 @@ th.numeric { white-space: normal; }
 .statement { margin-top: 18pt; font-size: 10.5pt; }
 .signatures { display: flex; gap: 36pt; margin-top: 64pt; }
 .signatures p { flex: 1; padding-top: 4pt; border-top: 0.5pt solid var(--muted); }
-footer { margin-top: 14pt; break-inside: avoid; break-before: avoid; }
+.note { margin-top: 12pt; }
 `;

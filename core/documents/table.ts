@@ -2,7 +2,7 @@
  * The type of a column's values. `money` takes a `Decimal`, `percent` a ratio, `date` a
  * `LocalDate`, and `dateTime` a `wallClock` value, since a spreadsheet's times have no zone.
  */
-export type CellKind = 'text' | 'number' | 'money' | 'percent' | 'date' | 'dateTime';
+export type CellKind = 'text' | 'number' | 'hours' | 'money' | 'percent' | 'date' | 'dateTime';
 export type CellValue = string | number | null | undefined;
 
 export interface Column<Row> {

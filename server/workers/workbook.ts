@@ -14,6 +14,8 @@ function cellOf(value: CellValue, kind: CellKind, moneyFormat: string): Cell {
       return { value: String(value), type: String, format: '@' };
     case 'number':
       return { value: Number(value) };
+    case 'hours':
+ return { value: Number(value), format: '0.00' };
     case 'money':
       return { value: Number(value), format: moneyFormat };
     case 'percent':

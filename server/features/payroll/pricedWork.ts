@@ -2,7 +2,7 @@ import { groupBy } from '@salver/core/collections';
 import { priceWork, type Pay, type Work } from '@salver/core/rules/pay';
 import { uncovered } from '@salver/core/rules/payPeriods';
 import { isWithin, type DateRange } from '@salver/core/rules/time';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
 import { loadRateBook } from '../jobTitles/rateBook';
@@ -12,26 +12,45 @@ import { periodsIn, type Period } from './periods';
 export interface WorkFilter {
   memberId?: string;
   eventId?: string;
+  clientId?: string;
 }
 
 type Status = 'approved' | 'closed';
-type Row = Work & Omit<PayLine, keyof Pay> & { status: Status };
-type Punches = [memberId: string, start: number, end: number, breakMin: number | null, Status];
 
-/** Overtime depends on all of a worker's day, so a filter picks days and not single rows. */
-const sharesDayWith = (status: Status, eventId?: string) => sql<boolean>`
+/** A row that is not `isSelected` is loaded only because it affects a selected row's overtime. */
+type WorkRow = Work & Omit<PayLine, keyof Pay> & { isSelected: boolean };
+
+type AttendanceTuple = [
+  memberId: string,
+  start: number,
+  end: number,
+  breakMin: number | null,
+  hasStatus: boolean,
+];
+
+/** Returns a condition on the `shifts` table. */
+export function matchEvents({ eventId, clientId }: WorkFilter): RawBuilder<boolean> {
+  const conditions = [sql`true`];
+  if (eventId) conditions.push(sql`shifts.event_id = ${eventId}`);
+  if (clientId) {
+    conditions.push(sql`shifts.event_id in (select id from events where client_id = ${clientId})`);
+  }
+  return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+/** Overtime depends on a worker's whole day, so `filter` selects days and not single rows. */
+const matchWorkerDays = (status: Status, filter: WorkFilter): RawBuilder<boolean> => sql`
   (attendances.member_id, shifts.date) in (
-    select wanted.member_id, its_shift.date
-    from attendances wanted join shifts its_shift on its_shift.id = wanted.shift_id
-    where wanted.status = ${sql.lit(status)}
-      ${eventId ? sql`and its_shift.event_id = ${eventId}` : sql``})`;
+    select attendances.member_id, shifts.date
+    from attendances join shifts on shifts.id = attendances.shift_id
+    where attendances.status = ${sql.lit(status)} and ${matchEvents(filter)})`;
 
 async function loadRows(
   { db }: AgencyScope,
   ranges: DateRange[],
-  wanted: Status,
-  { memberId, eventId }: WorkFilter,
-): Promise<Row[]> {
+  status: Status,
+  filter: WorkFilter,
+): Promise<WorkRow[]> {
   if (ranges.length === 0) return [];
   let query = db
     .selectFrom('attendances')
@@ -43,23 +62,28 @@ async function loadRows(
       'shifts.date',
       'shifts.hourlyRate',
       'shifts.unpaidBreakMin',
+      matchEvents(filter).as('matchesFilter'),
       sql<string>`(select time_zone from events join venues on venues.id = events.venue_id
         where events.id = shifts.event_id)`.as('timeZone'),
-      // A record for each shift is several times quicker to read than one for each attendance.
-      sql<Punches[]>`json_agg(json_build_array(attendances.member_id, ${asInstant('inAt')},
-        ${asInstant('outAt')}, attendances.unpaid_break_min, attendances.status))`.as('crew'),
+      // One result row per shift is several times faster to read than one per attendance.
+      sql<AttendanceTuple[]>`json_agg(json_build_array(
+        attendances.member_id, ${asInstant('inAt')}, ${asInstant('outAt')},
+        attendances.unpaid_break_min, attendances.status = ${sql.lit(status)}))`.as('attendances'),
     ])
     .where((eb) => eb.or(ranges.map(({ from, to }) => eb.between('shifts.date', from, to))))
-    .where('attendances.status', 'in', ['approved', wanted])
+    .where('attendances.status', 'in', ['approved', status])
     .where('outAt', 'is not', null)
     .where(sql<boolean>`coalesce(claim, 'accepted') not in ('pending', 'rejected')`)
     .groupBy(['shifts.id', 'shifts.agencyId']);
-  if (memberId) query = query.where('attendances.memberId', '=', memberId);
-  else if (eventId || wanted === 'closed') query = query.where(sharesDayWith(wanted, eventId));
+  if (filter.memberId) {
+    query = query.where('attendances.memberId', '=', filter.memberId);
+  } else if (filter.eventId || filter.clientId || status === 'closed') {
+    query = query.where(matchWorkerDays(status, filter));
+  }
 
   return (await query.execute()).flatMap((shift) =>
-    shift.crew.map(([worker, start, end, breakMin, status]) => ({
-      memberId: worker,
+    shift.attendances.map(([memberId, start, end, breakMin, hasStatus]) => ({
+      memberId,
       shiftId: shift.id,
       eventId: shift.eventId,
       jobTitleId: shift.jobTitleId,
@@ -69,57 +93,60 @@ async function loadRows(
       end,
       breakMin: breakMin ?? shift.unpaidBreakMin,
       shiftRate: shift.hourlyRate,
-      status,
+      isSelected: hasStatus && shift.matchesFilter,
     })),
   );
 }
 
 async function priceRows(
   scope: AgencyScope,
-  ranges: DateRange[],
+  rows: WorkRow[],
   periods: Period[],
-  wanted: Status,
-  filter: WorkFilter,
 ): Promise<PayLine[]> {
-  const rows = await loadRows(scope, ranges, wanted, filter);
-  const reopened = periods.filter((period) => period.reopened);
-  const byTerms = groupBy(rows, ({ date }) => reopened.find((it) => isWithin(date, it))?.terms);
+  const reopenedPeriods = periods.filter((period) => period.reopened);
+  const rowsByTerms = groupBy(
+    rows,
+    ({ date }) => reopenedPeriods.find((period) => isWithin(date, period))?.terms,
+  );
   const lines: PayLine[] = [];
-  for (const [terms, group] of byTerms) {
+  for (const [terms, group] of rowsByTerms) {
     for (const { work, pay } of priceWork(await loadRateBook(scope, terms ?? undefined), group)) {
-      const isWanted = work.status === wanted && work.eventId === (filter.eventId ?? work.eventId);
-      if (isWanted) lines.push(Object.assign(work, pay));
+      if (work.isSelected) lines.push(Object.assign(work, pay));
     }
   }
   return lines;
 }
 
 /**
- * The pay for the approved rows of these dates, in no order: as stored where a period is
- * finalized, and worked out afresh elsewhere. Payslips, reports and the dashboard all sum these.
+ * Returns the pay lines of the approved rows in `range`, unordered: the stored lines for finalized
+ * periods, and newly calculated ones for other dates.
  */
-export async function pricedWork(
+export async function loadApprovedPay(
   scope: AgencyScope,
   range: DateRange,
   filter: WorkFilter = {},
 ): Promise<PayLine[]> {
   const periods = await periodsIn(scope, range);
-  const locked = periods.filter(({ status }) => status !== 'open');
-  const fresh = await priceRows(scope, uncovered(locked, range), periods, 'approved', filter);
-  if (locked.length === 0) return fresh;
-  const periodIds = locked.map(({ id }) => id);
-  let stored = storedLines(scope)
+  const lockedPeriods = periods.filter(({ status }) => status !== 'open');
+  const rows = await loadRows(scope, uncovered(lockedPeriods, range), 'approved', filter);
+  const openLines = await priceRows(scope, rows, periods);
+  if (lockedPeriods.length === 0) return openLines;
+  const periodIds = lockedPeriods.map(({ id }) => id);
+  let query = storedLines(scope)
     .where(isAnyOf('payslips.periodId', periodIds))
     .where(isInForce)
-    .where((eb) => eb.between('shifts.date', range.from, range.to));
-  if (filter.memberId) stored = stored.where('payslips.memberId', '=', filter.memberId);
-  if (filter.eventId) stored = stored.where('shifts.eventId', '=', filter.eventId);
-  return fresh.concat(await stored.execute());
+    .where((eb) => eb.between('shifts.date', range.from, range.to))
+    .where(matchEvents(filter));
+  if (filter.memberId) query = query.where('payslips.memberId', '=', filter.memberId);
+  return openLines.concat(await query.execute());
 }
 
-/** What the finished rows that await approval would be paid as they stand. */
-export const unapprovedWork = async (
+/** Returns the pay lines that the closed, unapproved rows in `range` would have if approved. */
+export async function loadUnapprovedPay(
   scope: AgencyScope,
   range: DateRange,
   filter: WorkFilter = {},
-): Promise<PayLine[]> => priceRows(scope, [range], await periodsIn(scope, range), 'closed', filter);
+): Promise<PayLine[]> {
+  const rows = await loadRows(scope, [range], 'closed', filter);
+  return priceRows(scope, rows, await periodsIn(scope, range));
+}

@@ -9,7 +9,7 @@ import { matchShifts, type ShiftFilter } from './shiftFilter';
 import { loadWorkTotals, type WorkTotal } from './workTotals';
 
 /** A shift that has approved work, with its cost and its charge to the client. */
-export interface ChargedShift extends WorkTotal, StatementLine {
+export interface ChargedShift extends WorkTotal<'shiftId'>, StatementLine {
   jobTitleId: string;
   clientId: string | null;
   clientName: string | null;
@@ -20,8 +20,8 @@ export async function loadChargedShifts(
   scope: AgencyScope,
   filter: ShiftFilter,
 ): Promise<ChargedShift[]> {
-  const totals = await loadWorkTotals(scope, filter, 'shiftId');
-  const totalsByShift = new Map(totals.map((total) => [total.key, total]));
+  const totals = await loadWorkTotals(scope, filter, ['shiftId']);
+  const totalsByShift = new Map(totals.map((total) => [total.shiftId, total]));
   const rates = await listChargeRates(scope, filter.clientId);
   const ratesByKey = groupBy(rates, (rate) => `${rate.clientId} ${rate.jobTitleId}`);
   const shifts = await scope.db

@@ -63,15 +63,18 @@ async function loadWorkerReport(
   filter: ReportFilter,
   adjustments: MemberAdjustment[],
 ): Promise<Report> {
-  const work = await loadWorkTotals(scope, filter, 'memberId');
-  const workByMember = groupBy(work, ({ key }) => key);
+  const work = await loadWorkTotals(scope, filter, ['memberId']);
+  const workByMember = groupBy(work, ({ memberId }) => memberId);
   const adjustmentsByMember = groupBy(adjustments, ({ memberId }) => memberId);
   const members = await scope.db
     .selectFrom('members')
     .select(['id', 'name', 'payrollNumber as detail'])
     .where(isAnyOf('id', [...workByMember.keys(), ...adjustmentsByMember.keys()]))
     .execute();
-  const sumPay = (totals: WorkTotal[] = [], extras: Adjustment[] = []): ReportTotals => ({
+  const sumPay = (
+    totals: WorkTotal<'memberId'>[] = [],
+    extras: Adjustment[] = [],
+  ): ReportTotals => ({
     ...payTotals(totals, extras, scope.agency.currency),
     attendanceCount: sumOf(totals, (total) => total.attendanceCount),
     charged: null,

@@ -3,6 +3,7 @@ import { MAX_REPORT_DAYS } from '@salver/core/rules/reports';
 import { daysBetween, type DateRange } from '@salver/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { AgencyScope } from '../../platform/scope';
+import { matchEvents } from '../payroll/pricedWork';
 
 export interface ShiftFilter extends DateRange {
   eventId?: string;
@@ -15,14 +16,8 @@ export interface FilterNames {
 }
 
 /** Returns a condition on the `shifts` table. */
-export function matchShifts({ from, to, eventId, clientId }: ShiftFilter): RawBuilder<boolean> {
-  const conditions = [sql`shifts.date between ${from} and ${to}`];
-  if (eventId) conditions.push(sql`shifts.event_id = ${eventId}`);
-  if (clientId) {
-    conditions.push(sql`shifts.event_id in (select id from events where client_id = ${clientId})`);
-  }
-  return sql`(${sql.join(conditions, sql` and `)})`;
-}
+export const matchShifts = (filter: ShiftFilter): RawBuilder<boolean> =>
+ sql`(shifts.date between ${filter.from} and ${filter.to} and ${matchEvents(filter)})`;
 
 async function getName(
   { db }: AgencyScope,

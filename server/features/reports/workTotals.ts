@@ -1,74 +1,77 @@
+import { found } from '@salver/core/api/refusal';
 import { groupBy } from '@salver/core/collections';
-import { payTotals, type Pay } from '@salver/core/rules/pay';
+import { payTotals } from '@salver/core/rules/pay';
 import { uncovered } from '@salver/core/rules/payPeriods';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
-import { isInForce } from '../payroll/payLines';
+import { isInForce, type PayLine } from '../payroll/payLines';
 import { periodsIn, type Period } from '../payroll/periods';
 import { pricedWork } from '../payroll/pricedWork';
 import { matchShifts, type ShiftFilter } from './shiftFilter';
 
-type GroupKey = 'shiftId' | 'memberId';
+const GROUP_COLUMNS = {
+  date: 'payLines.date',
+  jobTitleId: 'payLines.jobTitleId',
+  shiftId: 'payLines.shiftId',
+  memberId: 'payslips.memberId',
+} as const;
+type GroupKey = keyof typeof GROUP_COLUMNS;
 
-/** The approved work of one shift or one worker. */
-export interface WorkTotal extends Pick<Pay, 'hours' | 'overtimeHours' | 'gross'> {
-  key: string;
-  attendanceCount: number;
-}
+/** The sum of the approved pay lines that have the same values of `Key`. */
+export type WorkTotal<Key extends GroupKey> = Pick<
+  PayLine,
+  Key | 'hours' | 'overtimeHours' | 'gross'
+> & { attendanceCount: number };
 
-/** Sums the stored pay lines of `lockedPeriods` in SQL, which avoids transferring each line. */
-export async function sumStoredLines(
+/** Sums the stored lines of `lockedPeriods` in SQL, which avoids transferring each line. */
+async function sumStoredLines<Key extends GroupKey>(
   { db }: AgencyScope,
   lockedPeriods: Period[],
   filter: ShiftFilter,
-  groupKey: GroupKey,
-): Promise<WorkTotal[]> {
+  keys: Key[],
+): Promise<WorkTotal<Key>[]> {
   if (lockedPeriods.length === 0) return [];
   const periodIds = lockedPeriods.map(({ id }) => id);
-  return db
-    .selectFrom('payLines')
-    .innerJoin('payslips', 'payslips.id', 'payLines.payslipId')
-    .innerJoin('shifts', 'shifts.id', 'payLines.shiftId')
-    .select([
-      sql.ref<string>(groupKey).as('key'),
-      sql<number>`count(*)`.as('attendanceCount'),
-      sql<number>`sum(pay_lines.hours)`.as('hours'),
-      sql<number>`sum(pay_lines.overtime_hours)`.as('overtimeHours'),
-      sql<string>`sum(pay_lines.gross)`.as('gross'),
-    ])
-    .where(isAnyOf('payslips.periodId', periodIds))
-    .where(isInForce)
-    .where(matchShifts(filter))
-    .groupBy(groupKey)
-    .execute();
+  const columns = sql.join(keys.map((key) => sql.ref(GROUP_COLUMNS[key])));
+  const { rows } = await sql<WorkTotal<Key>>`
+    select ${columns}, count(*) as attendance_count, sum(pay_lines.hours) as hours,
+      sum(pay_lines.overtime_hours) as overtime_hours, sum(pay_lines.gross) as gross
+    from pay_lines
+      join payslips on payslips.id = pay_lines.payslip_id
+      join shifts on shifts.id = pay_lines.shift_id
+    where ${isAnyOf('payslips.periodId', periodIds)} and ${isInForce} and ${matchShifts(filter)}
+    group by ${columns}`.execute(db);
+  return rows;
 }
 
-/** Sums approved work by `groupKey`. A worker can have two totals: a stored and an open one. */
-export async function loadWorkTotals(
+function sumLines<Key extends GroupKey>(
+  lines: PayLine[],
+  keys: Key[],
+  currency: string,
+): WorkTotal<Key>[] {
+  let groups = [lines];
+  for (const key of keys) {
+    groups = groups.flatMap((group) => [...groupBy(group, (line) => line[key]).values()]);
+  }
+  return groups.map((group) => ({
+    ...found(group[0]),
+    ...payTotals(group, [], currency),
+    attendanceCount: group.length,
+  }));
+}
+
+/** Sums approved work by `keys`. A group has one total for each locked or open part of the range. */
+export async function loadWorkTotals<Key extends GroupKey>(
   scope: AgencyScope,
   filter: ShiftFilter,
-  groupKey: GroupKey,
-): Promise<WorkTotal[]> {
+  keys: Key[],
+): Promise<WorkTotal<Key>[]> {
   const lockedPeriods = (await periodsIn(scope, filter)).filter(({ status }) => status !== 'open');
-  const totals = await sumStoredLines(scope, lockedPeriods, filter, groupKey);
-  const shifts = await scope.db
-    .selectFrom('shifts')
-    .select('id')
-    .where(matchShifts(filter))
-    .execute();
-  const shiftIds = new Set(shifts.map(({ id }) => id));
+  let totals = await sumStoredLines(scope, lockedPeriods, filter, keys);
   for (const range of uncovered(lockedPeriods, filter)) {
-    const lines = (await pricedWork(scope, range, filter)).filter(({ shiftId }) =>
-      shiftIds.has(shiftId),
-    );
-    for (const [key, group] of groupBy(lines, (line) => line[groupKey])) {
-      totals.push({
-        ...payTotals(group, [], scope.agency.currency),
-        key,
-        attendanceCount: group.length,
-      });
-    }
+    const lines = await pricedWork(scope, range, filter);
+    totals = totals.concat(sumLines(lines, keys, scope.agency.currency));
   }
   return totals;
 }
