@@ -21,7 +21,7 @@ function formatCell(context: DocumentContext, kind: CellKind, value: CellValue):
     case 'number':
       return format.number(Number(value));
     case 'hours':
- return formatHours(Number(value));
+      return formatHours(Number(value));
     case 'money':
       return formatMoney(String(value));
     case 'percent':

@@ -15,7 +15,7 @@ function cellOf(value: CellValue, kind: CellKind, moneyFormat: string): Cell {
     case 'number':
       return { value: Number(value) };
     case 'hours':
- return { value: Number(value), format: '0.00' };
+      return { value: Number(value), format: '0.00' };
     case 'money':
       return { value: Number(value), format: moneyFormat };
     case 'percent':

@@ -8,7 +8,7 @@ import { datesIn, localDate, type LocalDate } from '@salver/core/rules/time';
 import type { AgencyScope } from '../../platform/scope';
 import { presenceCounts } from '../attendance/presenceCounts';
 import { adjustmentsIn } from '../payroll/adjustments';
-import { unapprovedWork } from '../payroll/pricedWork';
+import { loadUnapprovedPay } from '../payroll/pricedWork';
 import { validateFilter, type ShiftFilter } from '../reports/shiftFilter';
 import { loadWorkTotals, type WorkTotal } from '../reports/workTotals';
 import { loadCoverageByDate } from './coverage';
@@ -35,7 +35,7 @@ async function loadDailyKpis(
   const adjustments = filter.eventId ? [] : await adjustmentsIn(scope, filter);
   const adjustmentCosts = adjustments.map(({ date, amount }) => ({ date, gross: amount }));
   const getCost = sumByDate([...approvedWork, ...adjustmentCosts], currency);
-  const getUnapprovedCost = sumByDate(await unapprovedWork(scope, filter, filter), currency);
+  const getUnapprovedCost = sumByDate(await loadUnapprovedPay(scope, filter, filter), currency);
   const getScheduledCost = sumByDate(await loadScheduledPay(scope, filter), currency);
 
   return datesIn(filter).map((date) => ({

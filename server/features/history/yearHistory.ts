@@ -5,7 +5,7 @@ import { isWithin, localDate, type LocalDate } from '@salver/core/rules/time';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/scope';
 import { isInForce } from '../payroll/payLines';
-import { pricedWork, unapprovedWork } from '../payroll/pricedWork';
+import { loadApprovedPay, loadUnapprovedPay } from '../payroll/pricedWork';
 import { selectRows } from '../timesheets/queries';
 
 const getYear = (date: LocalDate): number => Number(date.slice(0, 4));
@@ -45,8 +45,8 @@ export async function getYearHistory(
     .where((eb) => eb.between('shifts.date', range.from, range.to))
     .orderBy('shifts.startsAt', 'desc')
     .execute();
-  const approvedLines = await pricedWork(scope, range, { memberId: member.id });
-  const unapprovedLines = await unapprovedWork(scope, range, { memberId: member.id });
+  const approvedLines = await loadApprovedPay(scope, range, { memberId: member.id });
+  const unapprovedLines = await loadUnapprovedPay(scope, range, { memberId: member.id });
   const unissuedLines = approvedLines.filter(
     ({ date }) => !allPayslips.some((period) => isWithin(date, period)),
   );

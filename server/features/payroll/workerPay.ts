@@ -10,7 +10,7 @@ import type { AgencyScope } from '../../platform/scope';
 import { adjustmentsIn } from './adjustments';
 import type { PayLine } from './payLines';
 import type { Period } from './periods';
-import { pricedWork } from './pricedWork';
+import { loadApprovedPay } from './pricedWork';
 
 const WORKERS_AT_A_STRETCH = 200;
 
@@ -81,7 +81,7 @@ export async function openPay(
   const { currency } = scope.agency;
   const byMember = <Item extends { memberId: string }>(items: Item[]): Map<string, Item[]> =>
     groupBy(items, (item) => item.memberId);
-  const worked = byMember(await pricedWork(scope, period, { memberId: onlyMemberId }));
+  const worked = byMember(await loadApprovedPay(scope, period, { memberId: onlyMemberId }));
   const given = byMember(await adjustmentsIn(scope, period, onlyMemberId));
   const payslips = await currentPayslips(scope, period.id, onlyMemberId);
   const issued = byMember(payslips.filter(({ issuedAt }) => issuedAt));

@@ -17,7 +17,7 @@ export interface FilterNames {
 
 /** Returns a condition on the `shifts` table. */
 export const matchShifts = (filter: ShiftFilter): RawBuilder<boolean> =>
- sql`(shifts.date between ${filter.from} and ${filter.to} and ${matchEvents(filter)})`;
+  sql`(shifts.date between ${filter.from} and ${filter.to} and ${matchEvents(filter)})`;
 
 async function getName(
   { db }: AgencyScope,

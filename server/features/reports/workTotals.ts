@@ -7,7 +7,7 @@ import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
 import { isInForce, type PayLine } from '../payroll/payLines';
 import { periodsIn, type Period } from '../payroll/periods';
-import { pricedWork } from '../payroll/pricedWork';
+import { loadApprovedPay } from '../payroll/pricedWork';
 import { matchShifts, type ShiftFilter } from './shiftFilter';
 
 const GROUP_COLUMNS = {
@@ -70,7 +70,7 @@ export async function loadWorkTotals<Key extends GroupKey>(
   const lockedPeriods = (await periodsIn(scope, filter)).filter(({ status }) => status !== 'open');
   let totals = await sumStoredLines(scope, lockedPeriods, filter, keys);
   for (const range of uncovered(lockedPeriods, filter)) {
-    const lines = await pricedWork(scope, range, filter);
+    const lines = await loadApprovedPay(scope, range, filter);
     totals = totals.concat(sumLines(lines, keys, scope.agency.currency));
   }
   return totals;
