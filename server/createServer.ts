@@ -3,7 +3,7 @@ import { SECOND, type Clock } from '@salver/core/rules/time';
 import { features } from './features';
 import { connectDatabase } from './platform/database/connect';
 import { migrate } from './platform/database/migrate';
-import { createHttp } from './platform/http/createHttp';
+import { createHttp, drainHttp } from './platform/http/createHttp';
 import type { LogStream } from './platform/http/logging';
 import { buildOpenApiDocument } from './platform/http/openApi';
 import { serveRoutes } from './platform/http/routes';
@@ -79,7 +79,7 @@ export async function createServer({
       stop.abort();
       clearInterval(timer);
       closeSockets();
-      await app.close();
+      await drainHttp(app);
       await runtime.settled();
       await fanOut.close();
       await database.destroy();

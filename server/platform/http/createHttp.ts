@@ -18,6 +18,7 @@ import { loggerOptions, logRequests, type LogStream } from './logging';
 import { securityHeaders } from './securityHeaders';
 
 const MEGABYTE = 1024 * 1024;
+const DRAIN_INTERVAL_MS = 100;
 
 function refuse(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const status = 'statusCode' in error ? (error.statusCode ?? 500) : 500;
@@ -74,4 +75,12 @@ export async function createHttp(
     });
   }
   return app;
+}
+
+/** Stops accepting connections, and resolves when the requests in progress have been answered. */
+export async function drainHttp(app: FastifyInstance): Promise<void> {
+  // `close` ends only the connections that are idle now. The rest would wait out their keep-alive.
+  const timer = setInterval(() => app.server.closeIdleConnections(), DRAIN_INTERVAL_MS);
+  await app.close();
+  clearInterval(timer);
 }
