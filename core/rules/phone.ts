@@ -1,22 +1,29 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
+
+/** Voicemail ranges are excluded: Italy's overlap with Spanish numbers that lost their `+`. */
+const isCallable = (phone: PhoneNumber | undefined): boolean =>
+  phone !== undefined && phone.isValid() && phone.getType() !== 'VOICEMAIL';
 
 /**
- * A phone number in E.164, from the way that it is written in the country, or undefined if it is
- * none. A spreadsheet that stores it as a number has dropped its `+`, `00` or leading zero.
+ * Converts `text`, as written in `country`, to E.164. Returns undefined if it is not a phone number.
+ * Restores the `+` or leading zero that a spreadsheet drops from a numeric cell.
  */
-export function toE164(text: string, country: string): string | undefined {
+export function convertToE164(text: string, country: string): string | undefined {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  const read = (written: string) => parsePhoneNumberFromString(written, { defaultCountry });
-  const asWritten = read(text);
-  if (asWritten?.isValid()) return asWritten.number;
-  if (/^[1-9]\d+$/.test(text)) {
-    const restored = [read(`0${text}`), read(`+${text}`)].find((phone) => phone?.isValid());
+  const parsePhone = (value: string) => parsePhoneNumberFromString(value, { defaultCountry });
+  const phone = parsePhone(text);
+  if (isCallable(phone)) return phone?.number;
+  if (/^[1-9]\d{6,}$/.test(text)) {
+    const restored = [parsePhone(`0${text}`), parsePhone(`+${text}`)].find(isCallable);
     if (restored) return restored.number;
   }
-  // New ranges come into use before the library knows them, so a mobile's length is enough.
-  return asWritten?.isPossible() && /^\d{9,10}$/.test(asWritten.nationalNumber)
-    ? asWritten.number
-    : undefined;
+  // New ranges come into use before the library lists them, so a mobile number's length suffices.
+  const hasMobileLength = phone?.isPossible() && /^\d{9,10}$/.test(phone.nationalNumber);
+  return hasMobileLength ? phone?.number : undefined;
 }
 
 /** A stored number in groups of digits, as people read it. */

@@ -44,6 +44,23 @@ export const AVAILABILITY_PRESET_NAMES = Object.keys(AVAILABILITY_PRESETS) as Av
 export const isAllDay = ({ from, to }: AvailabilityWindow): boolean =>
   from === ALL_DAY.from && to === ALL_DAY.to;
 
+export const hasValidStart = ({ from }: AvailabilityWindow): boolean => from !== '24:00';
+export const hasDuration = ({ from, to }: AvailabilityWindow): boolean => from !== to;
+
+/** Returns `availability` with `windows` on each of `days`. Days without a window have no key. */
+export function setDayWindows(
+  availability: WeeklyAvailability,
+  days: readonly Weekday[],
+  windows: AvailabilityWindow[],
+): WeeklyAvailability {
+  const result = { ...availability };
+  for (const day of days) {
+    if (windows.length > 0) result[day] = windows;
+    else delete result[day];
+  }
+  return result;
+}
+
 export const availableDays = (availability: WeeklyAvailability): Weekday[] =>
   WEEK.filter((day) => availability[day]?.length);
 

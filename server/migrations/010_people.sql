@@ -40,3 +40,19 @@ create table deletion_requests (
   foreign key (member_id, agency_id) references members
 );
 call isolate('deletion_requests');
+
+-- salver_app cannot update audit_log. For erasure only, this function clears the reasons about
+-- erased members of the current agency, and replaces matches of `pattern` in its other reasons.
+create function redact_audit_reasons(pattern text, replacement text) returns void
+language sql security definer
+begin atomic
+  update audit_log set reason = ''
+    where agency_id = current_agency() and reason <> ''
+      and member_id in (
+        select id from members where agency_id = current_agency() and erased_at is not null
+      );
+  update audit_log set reason = regexp_replace(reason, pattern, replacement, 'gi')
+    where agency_id = current_agency() and reason <> '' and reason ~* pattern;
+end;
+revoke execute on function redact_audit_reasons from public;
+grant execute on function redact_audit_reasons to salver_app;

@@ -1,4 +1,4 @@
-import { toE164 } from '@salver/core/rules/phone';
+import { convertToE164 } from '@salver/core/rules/phone';
 import { emailIn, itemsIn, phoneIn } from '@salver/core/rules/staffFile/cells';
 import { languagesIn } from '@salver/core/rules/staffFile/languages';
 import { createMatcher } from '@salver/core/rules/staffFile/matching';
@@ -94,9 +94,9 @@ describe('cells', () => {
   });
 
   test('a numeric phone cell has its leading zero or plus restored', () => {
-    expect(toE164('212345678', 'IT')).toBe('+390212345678');
-    expect(toE164('7911123456', 'GB')).toBe('+447911123456');
-    expect(toE164('34612345678', 'IT')).toBe('+34612345678');
+    expect(convertToE164('212345678', 'IT')).toBe('+390212345678');
+    expect(convertToE164('7911123456', 'GB')).toBe('+447911123456');
+    expect(convertToE164('34612345678', 'IT')).toBe('+34612345678');
   });
 
   test.each(['12345', '333 123', 'ask Marta', '333 123 4567 890', '3.33123E+09'])(

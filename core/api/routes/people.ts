@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { ROLES } from '../../rules/permissions';
-import { MEMBER_STATES, PROFILE_LIMITS as LIMITS, TEAM_PAGE } from '../../rules/profile';
+import {
+  hasDuration,
+  hasValidStart,
+  MEMBER_STATES,
+  PROFILE_LIMITS as LIMITS,
+  TEAM_PAGE,
+} from '../../rules/profile';
 import {
   clockTime,
   date,
@@ -23,8 +29,8 @@ const windows = z
   .array(
     z
       .object({ from: clockTime, to: clockTime })
-      .refine(({ from }) => from !== '24:00', problem('bad_time', 'from'))
-      .refine(({ from, to }) => from !== to, problem('empty_window', 'to'))
+      .refine(hasValidStart, problem('bad_time', 'from'))
+      .refine(hasDuration, problem('empty_window', 'to'))
       .meta({ examples: [{ from: '17:00', to: '03:00' }] }),
   )
   .max(LIMITS.windowsPerDay);

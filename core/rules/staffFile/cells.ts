@@ -1,5 +1,5 @@
 import { email } from '../../api/fields';
-import { toE164 } from '../phone';
+import { convertToE164 } from '../phone';
 
 /** Longer than anything that a field holds, so that what is cut off still shows as too long. */
 const LONGEST_CELL = 1000;
@@ -51,5 +51,5 @@ export const hasLostDigits = (cell: string): boolean =>
 export function phoneIn(cell: string, country: string): string | undefined {
   if (hasLostDigits(cell)) return undefined;
   const [first = ''] = cell.split(/[,;|/\n]| [-–] | or? /);
-  return toE164(digitsRestored(cell), country) ?? toE164(first, country);
+  return convertToE164(digitsRestored(cell), country) ?? convertToE164(first, country);
 }

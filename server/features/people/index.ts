@@ -5,7 +5,7 @@ import { saveConsent } from '../privacy/consent';
 import { readPerson, teamPage } from './directory';
 import { addWorker, readProfile, saveDetails } from './profile';
 import { changeRole, deactivate, reactivate } from './standing';
-import { teamWorkbook } from './teamWorkbook';
+import { buildTeamWorkbook } from './teamWorkbook';
 import { getWorkSummary } from './workSummary';
 
 export const people: Feature = {
@@ -23,7 +23,7 @@ export const people: Feature = {
         .execute();
     },
     'GET /members': (scope, { query }) => teamPage(scope, query),
-    'GET /members/export': (scope, { query }) => teamWorkbook(scope, query),
+    'GET /members/export': (scope, { query }) => buildTeamWorkbook(scope, query),
     'POST /members': (scope, { body }) => addWorker(scope, body),
     'GET /members/:memberId': (scope, { params }) => readPerson(scope, params.memberId),
     'GET /members/:memberId/work-summary': (scope, { params }) =>

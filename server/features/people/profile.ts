@@ -4,7 +4,7 @@ import type { PersonRef } from '@salver/core/api/routes/shared';
 import { unique } from '@salver/core/collections';
 import type { WeeklyAvailability } from '@salver/core/rules/availability';
 import { can } from '@salver/core/rules/permissions';
-import { toE164, writePhone } from '@salver/core/rules/phone';
+import { convertToE164, writePhone } from '@salver/core/rules/phone';
 import { availableDays } from '@salver/core/rules/profile';
 import { toIso } from '@salver/core/rules/time';
 import { sql, type UpdateObject } from 'kysely';
@@ -35,7 +35,7 @@ export async function readProfile({ db, member }: MemberScope): Promise<Profile>
 }
 
 function storedPhone(text: string, country: string): string {
-  const phone = toE164(text, country);
+  const phone = convertToE164(text, country);
   if (!phone) throw invalidField('phone', 'bad_phone');
   return phone;
 }

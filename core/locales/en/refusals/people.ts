@@ -2,6 +2,10 @@ export const refusals = {
   last_manager: 'The agency needs a manager. Make somebody else a manager first.',
   manager_must_sign_in: '{{name}} must be active and have signed in to become a manager.',
   deletion_pending: '{{name}} stays inactive until the deletion request is cancelled.',
+  closure_wages_owed: 'Wages are still owed. Mark every period paid before you close the agency.',
+  own_deletion_request: '{{name}} asked for this, so only they can cancel it.',
+  no_deletion_request: 'There is no deletion request. It may have been cancelled.',
+  manager_must_confirm: 'A manager must confirm the erasure.',
   too_many_skills: 'An agency can have up to {{limit}} skills.',
   empty_file: 'There are no people in this file.',
   unreadable_file:

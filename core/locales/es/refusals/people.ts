@@ -5,6 +5,11 @@ export const refusals: typeof en.refusals = {
   manager_must_sign_in: '{{name}} debe estar en activo y haber iniciado sesión para ser gerente.',
   deletion_pending:
     '{{name}} no se puede reactivar hasta que se cancele la solicitud de eliminación.',
+  closure_wages_owed:
+    'Aún hay pagos pendientes. Marca todos los periodos como pagados antes de cerrar la agencia.',
+  own_deletion_request: 'Lo ha pedido {{name}}, y nadie más puede cancelarlo.',
+  no_deletion_request: 'No hay ninguna solicitud de eliminación. Puede que se haya cancelado.',
+  manager_must_confirm: 'Un gerente debe confirmar el borrado.',
   too_many_skills: 'Una agencia puede tener hasta {{limit}} habilidades.',
   empty_file: 'No hay ninguna persona en este archivo.',
   unreadable_file:

@@ -6,6 +6,11 @@ export const refusals: typeof en.refusals = {
     'Per diventare responsabile, {{name}} deve avere un profilo attivo e aver effettuato l’accesso.',
   deletion_pending:
     'Non puoi riattivare {{name}} finché la richiesta di cancellazione non viene annullata.',
+  closure_wages_owed:
+    'Ci sono ancora compensi dovuti. Segna tutti i periodi come pagati prima di chiudere l’agenzia.',
+  own_deletion_request: 'Lo ha chiesto {{name}}, e nessun altro può annullarlo.',
+  no_deletion_request: 'Non c’è nessuna richiesta di cancellazione. Forse è stata annullata.',
+  manager_must_confirm: 'La cancellazione va confermata da un responsabile.',
   too_many_skills: 'Un’agenzia può avere fino a {{limit}} competenze.',
   empty_file: 'In questo file non c’è nessuna persona.',
   unreadable_file:
