@@ -1,3 +1,116 @@
 import type { chat as en } from '../en/chat';
 
-export const chat: typeof en = {};
+export const chat: typeof en = {
+  title: 'Chat',
+  conversation: 'Conversazione',
+  messages: 'Messaggi',
+  search: 'Cerca nelle chat',
+  searchPeople: 'Cerca persone',
+  newChat: 'Nuova chat',
+  emptyTitle: 'Ancora nessuna chat',
+  emptyOrganiser:
+    'Ogni evento pubblicato ha il suo gruppo. Puoi anche scrivere a chiunque o creare un gruppo.',
+  emptyWorker:
+    'Entri nel gruppo di un evento quando hai un turno. Puoi scrivere a un organizzatore quando vuoi.',
+  noMatchesHint: 'Prova un altro nome o inizia una nuova chat.',
+  noContactsHint: 'Le persone compaiono qui dopo il primo accesso.',
+  workerContactsHint: 'Scrivi a un organizzatore. I colleghi sono nei tuoi gruppi.',
+  chooseTitle: 'Scegli una chat',
+  encrypted: 'Crittografia end-to-end',
+  encryptedNote: 'I messaggi sono crittografati end-to-end. Può leggerli solo chi è nella chat.',
+  noMessages: 'Ancora nessun messaggio',
+  you: 'Tu',
+  online: 'Online',
+  unreadCount_one: '{{count}} non letto',
+  unreadCount_other: '{{count}} non letti',
+  memberCount_one: '{{count}} persona',
+  memberCount_other: '{{count}} persone',
+  newMessageFrom: 'Nuovo messaggio da {{name}}',
+  newMessages: 'Nuovi messaggi',
+  loadOlder: 'Messaggi precedenti',
+  jumpToLatest: 'Vai all’ultimo messaggio',
+  olderUnreadable:
+    'I messaggi precedenti non si possono leggere qui. Sono stati inviati prima che tu entrassi o ricominciassi da zero.',
+  keyChanged: '{{name}} ha una nuova chiave della chat, di solito per un nuovo dispositivo.',
+  writtenAt: 'Scritto: {{time}}',
+  readBy: 'Letto da {{count}} su {{total}}',
+  status: {
+    pending: 'In attesa di invio',
+    failed: 'Non inviato',
+    sent: 'Inviato',
+    read: 'Letto',
+  },
+  unreadable: {
+    keyMissing: 'Messaggio crittografato',
+    invalid: 'Non è stato possibile verificare questo messaggio, quindi è nascosto.',
+  },
+  waitingTitle: 'In attesa dell’accesso',
+  waitingMessage:
+    'Potrai leggere questo gruppo appena un organizzatore apre Salver. Ciò che scrivi partirà in quel momento.',
+  waitingForHistory:
+    'Alcuni messaggi si sbloccano quando chi può leggerli apre Salver. Puoi già scrivere.',
+  messageOrganiser: 'Scrivi subito a un organizzatore',
+  unavailableTitle: 'Non fai parte di questa chat',
+  unavailableMessage: 'È stata eliminata o non ne fai più parte.',
+  composerLabel: 'Messaggio',
+  composerPlaceholder: 'Scrivi un messaggio',
+  send: 'Invia',
+  tooLong_one: 'Questo messaggio ha {{count}} carattere di troppo.',
+  tooLong_other: 'Questo messaggio ha {{count}} caratteri di troppo.',
+  details: 'Dettagli della chat',
+  eventGroupNote:
+    'Gli organizzatori e chi ha un turno nell’evento vengono aggiunti e rimossi automaticamente.',
+  readNote: '«Letto» indica chi ha visto il tuo ultimo messaggio.',
+  openEvent: 'Apri evento',
+  openProfile: 'Apri profilo',
+  newGroup: 'Nuovo gruppo',
+  createGroup: 'Crea gruppo',
+  editGroup: 'Modifica gruppo',
+  groupName: 'Nome del gruppo',
+  choosePeople: 'Scegli almeno una persona.',
+  selectedCount_one: '{{count}} persona scelta',
+  selectedCount_other: '{{count}} persone scelte',
+  leaveGroup: 'Esci dal gruppo',
+  leaveQuestion: 'Uscire da «{{name}}»?',
+  leaveWarning: 'Non vedrai più i suoi messaggi. Un organizzatore può aggiungerti di nuovo.',
+  deleteGroup: 'Elimina gruppo',
+  deleteQuestion: 'Eliminare «{{name}}»?',
+  deleteWarning: 'I suoi messaggi vengono eliminati per tutti. Non si può annullare.',
+  devices: {
+    title: 'Dispositivi della chat',
+    hint: 'Leggi le chat su un altro telefono o PC',
+    linkedTitle: 'Questo dispositivo può leggere le tue chat',
+    unlinkedTitle: 'Le tue chat sono su un altro dispositivo',
+    unlinkedMessage:
+      'Sono crittografate end-to-end, quindi questo dispositivo va collegato una volta per leggerle.',
+    linkThis: 'Collega questo dispositivo',
+    linkAnother: 'Collega un altro dispositivo',
+    linkAnotherHint:
+      'Accedi sull’altro telefono o PC e inserisci un codice da qui. Avrà le tue chat con la cronologia e le conserverà se perdi questo.',
+    showCode: 'Mostra un codice',
+    code: 'Codice di collegamento',
+    codeInstructions:
+      'Sull’altro dispositivo apri Chat, scegli «Collega questo dispositivo» e inserisci questo codice. La fotocamera può copiarlo dal codice QR.',
+    qrLabel: 'Codice QR del codice di collegamento',
+    codeWarning:
+      'Vale una volta, per {{minutes}} minuti e finché questa finestra resta aperta. Non condividerlo.',
+    codeExpired: 'Il codice è scaduto. Mostrane uno nuovo.',
+    linked: 'Dispositivo collegato',
+    haveDeviceTitle: 'Ho l’altro dispositivo',
+    haveDeviceHint:
+      'Su quel dispositivo apri Altro, poi Dispositivi della chat, e scegli «Mostra un codice».',
+    noDeviceTitle: 'Non ce l’ho più',
+    noDeviceHint:
+      'Resti in tutte le tue chat e puoi leggere i nuovi messaggi, ma non quelli precedenti.',
+    lostDeviceTitle: 'Hai perso un dispositivo collegato?',
+    lostDeviceHint:
+      'Disconnettilo da Account e non riceverà più nulla. Ricomincia da zero solo se qualcuno può averne copiato la chiave: perderai i messaggi precedenti.',
+    reset: 'Ricomincia da zero',
+    resetQuestion: 'Ricominciare da zero su questo dispositivo?',
+    resetWarning:
+      'Non potrai più leggere i messaggi precedenti e gli altri dispositivi vengono scollegati. Turni, ore e paga non cambiano.',
+    removeKey: 'Rimuovi la mia chiave della chat da questo dispositivo',
+    removeKeyHint:
+      'Per un dispositivo condiviso. Senza un altro collegato, perdi la cronologia della chat.',
+  },
+};

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useText } from '@/hooks/useText';
 import { Button } from '../Button';
+import { Checkbox } from '../inputs/Checkbox';
 import { Field } from '../inputs/Field';
 import { ButtonBar } from '../page/ButtonBar';
 import { Text } from '../Text';
@@ -17,6 +18,7 @@ export function ConfirmDialog({
   action,
   dismiss,
   danger,
+  checkbox,
   wantsReason,
   label,
   optional,
@@ -25,6 +27,7 @@ export function ConfirmDialog({
 }: AskedQuestion): ReactNode {
   const styles = useStyles();
   const t = useText();
+  const [isChecked, setIsChecked] = useState(false);
   const [reason, setReason] = useState('');
   const [tried, setTried] = useState(false);
   const missing = wantsReason && !optional && reason.trim() === '';
@@ -51,6 +54,16 @@ export function ConfirmDialog({
               error={tried && missing ? t('problems.required') : undefined}
               maxLength={maxLength}
               autoFocus
+            />
+          )}
+          {checkbox && (
+            <Checkbox
+              {...checkbox}
+              value={isChecked}
+              onChange={(value) => {
+                setIsChecked(value);
+                checkbox.onChange(value);
+              }}
             />
           )}
           <View style={styles.buttons}>

@@ -16,6 +16,8 @@ export interface Question {
   /** The label of the other button, where "Cancel" would mislead. */
   dismiss?: string;
   danger?: boolean;
+  /** An extra option under the message, unchecked at first. */
+  checkbox?: { label: string; hint?: string; onChange(isChecked: boolean): void };
 }
 
 export interface ReasonQuestion extends Question {
