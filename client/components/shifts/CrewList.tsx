@@ -55,7 +55,8 @@ export function CrewList({ shift, crew }: CrewListProps): ReactNode {
   const groups = {
     booked: crew.filter(({ state }) => state === 'accepted'),
     offered: crew.filter(({ state }) => state === 'offered'),
-    notComing: crew.filter((person) => !isOnCrew(person)),
+    unbooked: crew.filter((person) => !isOnCrew(person) && person.checkedIn),
+    notComing: crew.filter((person) => !isOnCrew(person) && !person.checkedIn),
   };
 
   if (crew.length === 0) {
@@ -67,7 +68,7 @@ export function CrewList({ shift, crew }: CrewListProps): ReactNode {
   }
   return (
     <>
-      {(['booked', 'offered', 'notComing'] as const).map((group) => (
+      {(['booked', 'offered', 'unbooked', 'notComing'] as const).map((group) => (
         <CrewGroup
           key={group}
           title={t(`shifts.group.${group}`)}

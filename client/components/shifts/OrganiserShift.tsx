@@ -4,6 +4,7 @@ import { MINUTE } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
 import { STATUS_TONES } from '@/components/calendar/statusTones';
 import { ShiftStatusBadge } from '@/components/calendar/ShiftStatusBadge';
+import { ApproximateVenueBanner } from '@/components/events/ApproximateVenueBanner';
 import { useNow } from '@/hooks/useNow';
 import { BriefingCard } from './BriefingCard';
 import { DetailColumns } from './DetailColumns';
@@ -38,6 +39,7 @@ export function OrganiserShift({
         badge={<ShiftStatusBadge shift={shift} />}
         lines={<ShiftRequirements shift={shift} />}
       />
+      {venue.approximate && <ApproximateVenueBanner venueId={venue.id} />}
       <StaffingPanel shift={shift} crew={crew ?? []} />
       {!shift.draft && <CrewList shift={shift} crew={crew ?? []} />}
     </DetailColumns>

@@ -1,7 +1,9 @@
 import type { ShiftDetail } from '@salver/core/api/routes/offers';
 import { getStaffingBlocker } from '@salver/core/rules/offers';
 import { MINUTE, spanOf } from '@salver/core/rules/time';
-import { type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { CancelShiftSheet } from '@/components/events/CancelShiftSheet';
+import { EditShiftSheet } from '@/components/events/EditShiftSheet';
 import { Menu, MenuRow } from '@/components/ui';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useNow } from '@/hooks/useNow';
@@ -11,6 +13,8 @@ export function ShiftMenu({ shift }: Pick<ShiftDetail, 'shift'>): ReactNode {
   const t = useText();
   const navigate = useNavigate();
   const now = useNow(MINUTE);
+  const [sheet, setSheet] = useState<'edit' | 'cancel'>();
+  const close = (): void => setSheet(undefined);
   const { id: shiftId, eventId } = shift;
   const started = !shift.draft && now >= spanOf(shift).start;
   return (
@@ -39,7 +43,31 @@ export function ShiftMenu({ shift }: Pick<ShiftDetail, 'shift'>): ReactNode {
           hint={shift.eventName}
           onPress={() => navigate('Event', { eventId })}
         />
+        {!shift.cancelled && (
+          <MenuRow
+            icon="edit-2"
+            tone="blue"
+            title={t('shifts.edit')}
+            onPress={() => setSheet('edit')}
+          />
+        )}
+        {!shift.cancelled && (
+          <MenuRow
+            icon="slash"
+            danger
+            title={t(shift.draft ? 'shifts.delete' : 'shifts.cancel')}
+            onPress={() => setSheet('cancel')}
+          />
+        )}
       </Menu>
+      {sheet === 'edit' && <EditShiftSheet shiftId={shiftId} onClose={close} />}
+      {sheet === 'cancel' && (
+        <CancelShiftSheet
+          shiftId={shiftId}
+          onClose={close}
+          onDeleted={() => navigate.backTo('Event', { eventId })}
+        />
+      )}
     </>
   );
 }

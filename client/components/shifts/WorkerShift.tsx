@@ -2,6 +2,7 @@ import type { ShiftDetail } from '@salver/core/api/routes/offers';
 import { getStaffingBlocker } from '@salver/core/rules/offers';
 import { MINUTE } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
+import { ShiftPunchActions } from '@/components/attendance/ShiftPunchActions';
 import { Badge, Banner, Divider } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useText } from '@/hooks/useText';
@@ -32,7 +33,7 @@ function UnavailableBanner({
   const status = assignment && getAssignmentStatus(assignment);
 
   if (shift.cancelled) return <Banner tone="red" message={t('shifts.ownStatus.cancelled')} />;
-  if (status && status !== 'offered' && status !== 'accepted') {
+  if (status && status !== 'offered' && status !== 'accepted' && status !== 'unbooked') {
     return <Banner tone="amber" message={t(`shifts.ownStatus.${status}`)} />;
   }
   if (obstacles.length > 0) {
@@ -80,7 +81,10 @@ export function WorkerShift({
         )}
         {offer && <OfferActions offer={offer} />}
       </ShiftSummaryCard>
-      {!offer && !isBooked && <UnavailableBanner shift={shift} workerView={workerView} />}
+      {!offer && !isBooked && !assignment?.checkedIn && (
+        <UnavailableBanner shift={shift} workerView={workerView} />
+      )}
+      <ShiftPunchActions shiftId={shift.id} />
       {isBooked && <BookingActions shift={shift} assignment={assignment} />}
       {briefing && <BriefingCard briefing={briefing} />}
     </DetailColumns>

@@ -21,11 +21,13 @@ export const shifts = {
   group: {
     booked: 'Booked',
     offered: 'On offer',
+    unbooked: 'Worked without a booking',
     notComing: 'Not coming',
   },
   openSlots: 'Open slots',
   nobodyAsked: 'Nobody has been asked yet',
   status: {
+    unbooked: 'Not booked',
     offered: 'Offered',
     accepted: 'Accepted',
     declined: 'Declined',

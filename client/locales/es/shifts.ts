@@ -23,11 +23,13 @@ export const shifts: typeof en = {
   group: {
     booked: 'Asignados',
     offered: 'Ofrecidos',
+    unbooked: 'Trabajó sin reserva',
     notComing: 'No vienen',
   },
   openSlots: 'Plazas libres',
   nobodyAsked: 'Aún no se ha ofrecido a nadie',
   status: {
+    unbooked: 'Sin reserva',
     offered: 'Ofrecido',
     accepted: 'Aceptado',
     declined: 'Rechazado',

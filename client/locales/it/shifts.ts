@@ -23,11 +23,13 @@ export const shifts: typeof en = {
   group: {
     booked: 'Assegnati',
     offered: 'Offerti',
+    unbooked: 'Ha lavorato senza prenotazione',
     notComing: 'Non vengono',
   },
   openSlots: 'Posti liberi',
   nobodyAsked: 'Non è ancora stato offerto a nessuno',
   status: {
+    unbooked: 'Non prenotato',
     offered: 'Offerto',
     accepted: 'Accettato',
     declined: 'Rifiutato',
