@@ -13,9 +13,9 @@ type SessionScope = Pick<OpenScope, 'shared' | 'settings' | 'now'>;
 
 const sealOf = (text: string, secret: string): string => keyedHashOf(`refresh ${text}`, secret);
 
-/** The seal proves that Salver issued a token, so that a made-up one cannot end a session. */
-function newRefreshToken(sessionId: string, secret: string): string {
-  const text = `${sessionId}.${randomToken()}`;
+/** The token carries an HMAC, so that a forged token cannot end a session. */
+function buildRefreshToken(sessionId: string, nonce: string, secret: string): string {
+  const text = `${sessionId}.${nonce}`;
   return `${text}.${sealOf(text, secret)}`;
 }
 
@@ -32,7 +32,7 @@ export async function openSession(
   device: string,
 ): Promise<SessionTokens> {
   const sessionId = crypto.randomUUID();
-  const refreshToken = newRefreshToken(sessionId, settings.sessionSecret);
+  const refreshToken = buildRefreshToken(sessionId, randomToken(), settings.sessionSecret);
   await shared
     .insertInto('sessions')
     .values({
@@ -61,7 +61,10 @@ export async function endSession(scope: OpenScope, sessionId: string): Promise<v
 export async function refreshSession(scope: OpenScope, presented: string): Promise<SessionTokens> {
   const { shared, settings, now } = scope;
   const sessionId = sessionOf(presented, settings.sessionSecret);
-  const refreshToken = newRefreshToken(sessionId, settings.sessionSecret);
+  // The successor is derived from `presented`. If it were random, a duplicated or delayed request
+  // would invalidate the successor that the device has already stored.
+  const nonce = keyedHashOf(`successor ${presented}`, settings.sessionSecret);
+  const refreshToken = buildRefreshToken(sessionId, nonce, settings.sessionSecret);
   const hash = hashOf(presented);
   const session = await shared
     .updateTable('sessions')
