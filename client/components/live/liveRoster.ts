@@ -1,0 +1,50 @@
+import type { CrewMember, LiveEvent, LiveShift } from '@salver/core/api/routes/live';
+import { isCheckInOpen } from '@salver/core/rules/checkIn';
+import { presenceOf, type Presence } from '@salver/core/rules/presence';
+import type { RosterEntry } from '@salver/core/rules/roster';
+import { toInstant, type Instant } from '@salver/core/rules/time';
+import type { Tone } from '@/components/ui';
+
+export interface LiveEntry extends RosterEntry, CrewMember {
+  event: LiveEvent;
+  shift: LiveShift;
+}
+
+export const PRESENCE_TONES: Record<Presence, Tone> = {
+  not_arrived: 'red',
+  late: 'amber',
+  present: 'green',
+  expected: 'blue',
+  absent: 'red',
+};
+
+/** Returns one entry for each assignment of `events`, sorted by name and then by start time. */
+export function buildLiveRoster(
+  events: LiveEvent[],
+  graceMin: number,
+  locale: string,
+): LiveEntry[] {
+  const collator = new Intl.Collator(locale);
+  const buildEntries = (event: LiveEvent, shift: LiveShift): LiveEntry[] =>
+    shift.crew.map((member) => {
+      const { booked, radiusOverridden } = member;
+      const booking = { ...shift, booked, radiusOverridden, venue: event.venue, graceMin };
+      return { ...member, event, shift, booking };
+    });
+  return events
+    .flatMap((event) => event.shifts.flatMap((shift) => buildEntries(event, shift)))
+    .sort(
+      (a, b) =>
+        collator.compare(a.name, b.name) ||
+        toInstant(a.shift.startsAt) - toInstant(b.shift.startsAt),
+    );
+}
+
+export const getPresence = (entry: LiveEntry, now: Instant): Presence =>
+  presenceOf(entry.shift, entry, entry.booking.graceMin, now);
+
+/** Returns the first event in progress, or else the next one, or else the last one. */
+export const getDefaultEvent = (events: LiveEvent[], now: Instant): LiveEvent | undefined =>
+  events.find(({ shifts }) => shifts.some((shift) => isCheckInOpen(shift, now))) ??
+  events.find(({ shifts }) => shifts.some((shift) => now < toInstant(shift.startsAt))) ??
+  events.at(-1);
