@@ -1,11 +1,16 @@
-const lastTurns = new Map<string, Promise<unknown>>();
+/** The part of the Web Locks API that is used. The DOM types are not available under Node. */
+interface WebLocks {
+  request<Result>(name: string, callback: () => Promise<Result>): Promise<Result>;
+}
 
-/** Runs one piece of work at a time for each name. The background task shares this runtime. */
-export function exclusively<Result>(name: string, work: () => Promise<Result>): Promise<Result> {
+const lastRuns = new Map<string, Promise<unknown>>();
+
+/** Runs `task` under a mutex for `name`. A phone's background task shares this JS runtime. */
+export function exclusively<Result>(name: string, task: () => Promise<Result>): Promise<Result> {
   // In a browser, Web Locks hold across tabs too.
-  const locks: LockManager | undefined = globalThis.navigator?.locks;
-  if (locks) return locks.request(`salver.${name}`, work) as Promise<Result>;
-  const turn = (lastTurns.get(name) ?? Promise.resolve()).then(work, work);
-  lastTurns.set(name, turn);
-  return turn;
+  const locks = (globalThis as { navigator?: { locks?: WebLocks } }).navigator?.locks;
+  if (locks) return locks.request(`salver.${name}`, task);
+  const run = (lastRuns.get(name) ?? Promise.resolve()).then(task, task);
+  lastRuns.set(name, run);
+  return run;
 }

@@ -13,8 +13,11 @@ export interface PositionSource {
   permission(): Promise<PositionPermission>;
   /** Shows the system's prompt. Give the reason first. */
   requestPermission(): Promise<PositionPermission>;
-  /** A fresh fix, or null without permission or when none comes within 10 seconds. */
-  currentFix(): Promise<Fix | null>;
+  /**
+   * Resolves to a new fix, or to null without permission or after `FIX_TIMEOUT`. `silent` suppresses
+   * Android's dialog that offers to turn location services on.
+   */
+  currentFix(options?: { silent: boolean }): Promise<Fix | null>;
   /** The positions that tracking draws on. */
   sampler: Sampler;
 }
@@ -22,10 +25,10 @@ export interface PositionSource {
 // A browser repeats an old fix unless `maximumAge` is 0.
 const FRESH = { accuracy: Location.Accuracy.High, maximumAge: 0 };
 
-const currentFix = (): Promise<Fix | null> =>
+const currentFix = ({ silent } = { silent: false }): Promise<Fix | null> =>
   new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), FIX_TIMEOUT);
-    Location.getCurrentPositionAsync(FRESH)
+    Location.getCurrentPositionAsync({ ...FRESH, mayShowUserSettingsDialog: !silent })
       .then((location) => resolve(fixOf(location)))
       .catch(() => resolve(null))
       .finally(() => clearTimeout(timer));

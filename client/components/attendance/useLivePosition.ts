@@ -31,7 +31,7 @@ export function useLivePosition(enabled: boolean): Fix | null | undefined {
     let isCancelled = false;
     async function updateFix(): Promise<void> {
       if (AppState.currentState === 'background') return;
-      const nextFix = await position.currentFix();
+      const nextFix = await position.currentFix({ silent: true });
       if (!isCancelled) setFix(nextFix);
     }
     void updateFix();

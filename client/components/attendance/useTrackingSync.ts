@@ -1,7 +1,7 @@
 import { isCheckedIn } from '@salver/core/rules/punchOptions';
 import { MINUTE } from '@salver/core/rules/time';
 import { trackedTime } from '@salver/core/rules/tracking';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useToast } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useLocationPermission } from '@/contexts/LocationPermissionContext';
@@ -10,10 +10,12 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useBookings } from '@/hooks/useBookings';
 import { useLocationConsent } from '@/hooks/useLocationConsent';
 import { useNow } from '@/hooks/useNow';
+import { useOnForeground } from '@/hooks/useOnForeground';
 import { useText } from '@/hooks/useText';
 import { exclusively } from '@/services/exclusively';
+import type { TrackingTarget } from '@/services/tracking/tracker';
 
-/** Keeps the tracker running exactly while the worker is checked in, on any device or by anyone. */
+/** Runs the tracker while the worker is checked in, whichever device or organiser made the punch. */
 export function useTrackingSync(): void {
   const t = useText();
   const toast = useToast();
@@ -25,40 +27,45 @@ export function useTrackingSync(): void {
   const permission = useLocationPermission();
   const { data: roster, readAt = 0 } = useBookings();
   const now = useNow(MINUTE);
-  const [retryCount, setRetryCount] = useState(0);
 
   const isAllowed = isWorker && consent.granted && agency.tracking === 'continuous';
-  const isLoaded = roster !== undefined;
-  const openEntry = roster?.find((entry) => isCheckedIn(entry, now));
+  const isLoading = isAllowed && roster === undefined;
+  const openEntry = isAllowed ? roster?.find((entry) => isCheckedIn(entry, now)) : undefined;
 
-  async function syncTracker(): Promise<void> {
-    if (isAllowed && !isLoaded) return;
-    const hasPermission = (await permission.refresh()) === 'granted';
-    if (!isAllowed || !hasPermission || !accountId || !openEntry?.attendance) {
-      await tracker.stop(agency.id);
-      // The account may be checked in with another agency.
-      if (hasPermission) await tracker.resume();
-      return;
-    }
-    const interval = trackedTime(openEntry.shift, openEntry.attendance);
+  function buildTarget(): TrackingTarget | undefined {
+    if (!accountId || !openEntry?.attendance) return undefined;
+    const { assignmentId, shift, attendance } = openEntry;
     const notice = {
-      title: t('attendance.tracking.noticeTitle', { event: openEntry.shift.eventName }),
+      title: t('attendance.tracking.noticeTitle', { event: shift.eventName }),
       body: t('attendance.tracking.on'),
     };
-    await tracker.start(
-      { ...interval, accountId, agencyId: agency.id, assignmentId: openEntry.assignmentId, notice },
-      Math.max(readAt, interval.since),
-    );
+    return {
+      ...trackedTime(shift, attendance),
+      accountId,
+      agencyId: agency.id,
+      assignmentId,
+      notice,
+    };
   }
 
-  // Runs are serialised, so that a slow start cannot complete after a later stop.
-  const handleChange = useEffectEvent(() => {
-    exclusively('trackingSync', syncTracker).catch(() =>
-      toast(t('attendance.tracking.failed'), { retry: () => setRetryCount(retryCount + 1) }),
-    );
-  });
-  useEffect(
-    () => handleChange(),
-    [isAllowed, isLoaded, openEntry?.assignmentId, readAt, permission.status, retryCount],
-  );
+  async function updateTracker(target: TrackingTarget | undefined): Promise<void> {
+    const hasPermission = (await permission.refresh()) === 'granted';
+    if (target && hasPermission) return tracker.start(target, Math.max(readAt, target.since));
+    await tracker.stop(agency.id);
+    // The account may be checked in with another agency.
+    if (hasPermission) await tracker.resume();
+  }
+
+  function syncTracker(): void {
+    if (isLoading) return;
+    const target = buildTarget();
+    // Updates are serialised, so that a slow start cannot complete after a later stop.
+    exclusively('trackingSync', () => updateTracker(target)).catch(() => {
+      if (target) toast(t('attendance.tracking.failed'), { retry: syncTracker });
+    });
+  }
+
+  useOnForeground(syncTracker);
+  const handleChange = useEffectEvent(syncTracker);
+  useEffect(() => handleChange(), [isLoading, openEntry?.assignmentId, readAt, permission.status]);
 }

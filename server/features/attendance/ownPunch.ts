@@ -1,9 +1,10 @@
 import { Refusal } from '@salver/core/api/refusal';
 import type { Stamp } from '@salver/core/api/routes/attendance';
 import { applyPunch, type Direction, type Punch } from '@salver/core/rules/punches';
+import { readStamp } from '@salver/core/rules/stamp';
 import { toInstant } from '@salver/core/rules/time';
 import type { MemberScope } from '../../platform/scope';
-import { readStamp, receivePunch, storeOutcomes } from './recordPunch';
+import { receivePunch, storeOutcomes } from './recordPunch';
 
 export async function ownPunch(
   scope: MemberScope,

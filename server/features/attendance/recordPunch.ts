@@ -1,9 +1,8 @@
 import { Refusal } from '@salver/core/api/refusal';
-import type { Stamp } from '@salver/core/api/routes/attendance';
 import { unique } from '@salver/core/collections';
-import { isSkewed, whereabouts } from '@salver/core/rules/checkIn';
+import { whereabouts } from '@salver/core/rules/checkIn';
 import type { Punch, PunchOutcome } from '@salver/core/rules/punches';
-import { MINUTE, toInstant, toIso, type Instant } from '@salver/core/rules/time';
+import { toIso } from '@salver/core/rules/time';
 import { sql } from 'kysely';
 import { prepareQuery, type CreatePlaceholder } from '../../platform/database/preparedQuery';
 import type { MemberScope } from '../../platform/scope';
@@ -12,20 +11,6 @@ import { dropPingsAfterCheckOut } from './pings';
 import { checkInPosition } from './records';
 import { saveRecords, type RecordToSave } from './saveRecords';
 import { loadSituations, type StoredSituation } from './situations';
-
-/** A record that is older than this when it is sent has waited, whatever the device says. */
-const SENT_AT_ONCE = MINUTE;
-
-export function readStamp(stamp: Stamp, now: Instant): Pick<Punch, 'at' | 'offline' | 'skewed'> {
-  const at = toInstant(stamp.at);
-  const sentAt = toInstant(stamp.sentAt);
-  const lastServerTime = stamp.lastServerTime === null ? null : toInstant(stamp.lastServerTime);
-  return {
-    at,
-    offline: stamp.offline || sentAt - at > SENT_AT_ONCE,
-    skewed: isSkewed({ at, sentAt, lastServerTime }, now),
-  };
-}
 
 interface PunchParams {
   punchId: string;

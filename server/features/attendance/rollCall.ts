@@ -1,10 +1,11 @@
 import type { attendanceRoutes } from '@salver/core/api/routes/attendance';
 import { unique } from '@salver/core/collections';
 import { applyGroupPunch } from '@salver/core/rules/roster';
+import { readStamp } from '@salver/core/rules/stamp';
 import type { InputOf } from '../../platform/feature';
 import type { MemberScope } from '../../platform/scope';
 import { recordAudit } from '../audit/record';
-import { readStamp, receivePunch, storeOutcomes } from './recordPunch';
+import { receivePunch, storeOutcomes } from './recordPunch';
 
 type RollCall = InputOf<(typeof attendanceRoutes)['POST /roll-call']>['body'];
 
