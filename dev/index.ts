@@ -1,7 +1,12 @@
 import { registerRootComponent } from 'expo';
-import { createApp } from '@/app/createApp';
-import { connectServices, thisDevice } from '@/services/AppServices';
+import { createDevApp } from './createDevApp';
 
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+const devPageUrl = process.env.EXPO_PUBLIC_DEV_PAGE_URL;
+if (!serverUrl || !devPageUrl) {
+  throw new Error(
+    'EXPO_PUBLIC_SERVER_URL and EXPO_PUBLIC_DEV_PAGE_URL are unset. Run `npm run dev`.',
+  );
+}
 
-registerRootComponent(createApp(connectServices(serverUrl, thisDevice)));
+registerRootComponent(createDevApp(serverUrl, devPageUrl));
