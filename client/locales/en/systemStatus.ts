@@ -39,15 +39,22 @@ export const systemStatus = {
   },
   pdf: {
     title: 'PDF documents',
-    working: 'The server prints payslips, receipts and reports.',
-    failing:
+    ok: 'The server prints payslips, receipts and reports.',
+    failed:
+      'Chromium is installed but could not print. The server’s log has the cause. Excel exports still work.',
+    missing:
       'The server cannot print PDFs. Install Chromium on it, or set CHROMIUM_PATH. Excel exports still work.',
   },
   backups: {
     title: 'Daily backups',
     last: 'Last good backup: {{time}}.',
     none: 'No backup has finished yet.',
-    failed: 'The attempt of {{time}} failed and will be retried. The server’s log has the cause.',
+    overdue: 'The daily backup is overdue.',
+    failures: {
+      directory:
+        'The attempt of {{time}} could not write to the backup folder. It will be retried.',
+      dump: 'The attempt of {{time}} could not read the database. It will be retried; the server’s log has the cause.',
+    },
     off: 'This server makes no backups.',
   },
 };

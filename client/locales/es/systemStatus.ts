@@ -41,16 +41,21 @@ export const systemStatus: typeof en = {
   },
   pdf: {
     title: 'Documentos PDF',
-    working: 'El servidor genera nóminas, recibos e informes.',
-    failing:
+    ok: 'El servidor genera nóminas, recibos e informes.',
+    failed:
+      'Chromium está instalado, pero no pudo generar el PDF. La causa está en el registro del servidor. La exportación a Excel sigue funcionando.',
+    missing:
       'El servidor no puede generar PDF. Instala Chromium o define CHROMIUM_PATH. La exportación a Excel sigue funcionando.',
   },
   backups: {
     title: 'Copias diarias',
     last: 'Última copia correcta: {{time}}.',
     none: 'Aún no ha terminado ninguna copia.',
-    failed:
-      'El intento del {{time}} falló y se repetirá. La causa está en el registro del servidor.',
+    overdue: 'La copia diaria lleva retraso.',
+    failures: {
+      directory: 'El intento del {{time}} no pudo escribir en la carpeta de copias. Se repetirá.',
+      dump: 'El intento del {{time}} no pudo leer la base de datos. Se repetirá; la causa está en el registro del servidor.',
+    },
     off: 'Este servidor no hace copias de seguridad.',
   },
 };

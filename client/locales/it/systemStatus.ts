@@ -41,16 +41,22 @@ export const systemStatus: typeof en = {
   },
   pdf: {
     title: 'Documenti PDF',
-    working: 'Il server genera cedolini, ricevute e report.',
-    failing:
+    ok: 'Il server genera cedolini, ricevute e report.',
+    failed:
+      'Chromium è installato, ma non ha generato il PDF. La causa è nel log del server. L’esportazione in Excel funziona comunque.',
+    missing:
       'Il server non riesce a generare PDF. Installa Chromium o imposta CHROMIUM_PATH. L’esportazione in Excel funziona comunque.',
   },
   backups: {
     title: 'Backup giornalieri',
     last: 'Ultimo backup riuscito: {{time}}.',
     none: 'Nessun backup è ancora terminato.',
-    failed:
-      'Il tentativo del {{time}} non è riuscito e verrà ripetuto. La causa è nel log del server.',
+    overdue: 'Il backup giornaliero è in ritardo.',
+    failures: {
+      directory:
+        'Il tentativo del {{time}} non ha potuto scrivere nella cartella dei backup. Verrà ripetuto.',
+      dump: 'Il tentativo del {{time}} non ha potuto leggere il database. Verrà ripetuto; la causa è nel log del server.',
+    },
     off: 'Questo server non esegue backup.',
   },
 };
