@@ -1,31 +1,26 @@
 import { movedBy } from '@salver/core/rules/shiftPlan';
-import { addDays, daysBetween, isSupportedDate } from '@salver/core/rules/time';
-import { useEffect, type ReactNode } from 'react';
+import { addDays, daysBetween, type LocalDate } from '@salver/core/rules/time';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { FormDate, Grid } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import type { EventFormValues } from './values';
 
-/** Subscribes to `startDate`, and moves `endDate` and the unsaved shifts by the same number of days. */
-function followStartDate(form: UseFormReturn<EventFormValues>): () => void {
-  let previousDate = form.getValues('startDate');
-  return form.subscribe({
-    name: 'startDate',
-    formState: { values: true },
-    callback({ values: { startDate, endDate, shifts } }) {
-      if (startDate === previousDate || !isSupportedDate(startDate)) return;
-      const dayOffset = previousDate ? daysBetween(previousDate, startDate) : 0;
-      previousDate = startDate;
-      form.setValue('endDate', endDate ? addDays(endDate, dayOffset) : startDate, {
-        shouldValidate: true,
-      });
-      form.setValue(
-        'shifts',
-        shifts.map((plan) => movedBy(plan, dayOffset)),
-      );
-    },
+/** Moves `endDate` and the unsaved shifts by as many days as `startDate` has moved. */
+function moveDependentDates(
+  form: UseFormReturn<EventFormValues>,
+  previousStartDate: LocalDate,
+): void {
+  const { startDate, endDate, shifts } = form.getValues();
+  const dayOffset = previousStartDate ? daysBetween(previousStartDate, startDate) : 0;
+  form.setValue('endDate', endDate ? addDays(endDate, dayOffset) : startDate, {
+    shouldValidate: true,
   });
+  form.setValue(
+    'shifts',
+    shifts.map((plan) => movedBy(plan, dayOffset)),
+  );
 }
 
 export function EventDateFields({ form }: { form: UseFormReturn<EventFormValues> }): ReactNode {
@@ -33,7 +28,14 @@ export function EventDateFields({ form }: { form: UseFormReturn<EventFormValues>
   const format = useFormat();
   const { control } = form;
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
-  useEffect(() => followStartDate(form), [form]);
+  const previousStartDate = useRef(startDate);
+
+  useEffect(() => {
+    if (!startDate || startDate === previousStartDate.current) return;
+    moveDependentDates(form, previousStartDate.current);
+    previousStartDate.current = startDate;
+  }, [form, startDate]);
+
   return (
     <Grid>
       <FormDate

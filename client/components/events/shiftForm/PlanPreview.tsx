@@ -3,7 +3,8 @@ import { previewSchedules } from '@salver/core/rules/schedulePreview';
 import type { Schedule } from '@salver/core/rules/shiftPlan';
 import { HOUR } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
-import { Banner, Card, joinParts, space, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Banner, Card, joinParts, Row, space, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useText } from '@/hooks/useText';
@@ -33,12 +34,14 @@ export function PlanPreview({ schedules }: { schedules: Schedule[] }): ReactNode
             t('events.slots', { count: preview.slotCount }),
           )}
         </Text>
-        <Text tone="blue">
-          {joinParts(
-            ...dates.slice(0, MAX_LISTED_DATES).map((date) => format.date(date, 'weekday')),
-            hiddenCount > 0 && t('calendar.more', { count: hiddenCount }),
-          )}
-        </Text>
+        <Row wrap gap={space.md} style={styles.dates}>
+          {dates.slice(0, MAX_LISTED_DATES).map((date) => (
+            <Text key={date} tone="blue">
+              {format.date(date, 'weekday')}
+            </Text>
+          ))}
+          {hiddenCount > 0 && <Text tone="blue">{t('calendar.more', { count: hiddenCount })}</Text>}
+        </Row>
         {continuesUntil && (
           <Text variant="caption" tone="blue">
             {t('events.shift.beyondHorizon', { date: format.date(continuesUntil) })}
@@ -51,3 +54,5 @@ export function PlanPreview({ schedules }: { schedules: Schedule[] }): ReactNode
     </>
   );
 }
+
+const styles = StyleSheet.create({ dates: { rowGap: 0 } });
