@@ -1,4 +1,4 @@
-import { sumOf } from '../collections';
+import { groupBy, sumOf } from '../collections';
 import {
   getCoverage,
   getDisplayStatus,
@@ -64,6 +64,18 @@ export const filterShifts = (
     .filter((shift) => ID_FILTERS.every((key) => !filters[key] || filters[key] === shift[key]))
     .filter((shift) => filters.includeCancelled || !shift.cancelled)
     .filter((shift) => !filters.understaffedOnly || isUnderstaffed(shift, now));
+
+export interface EventGroup {
+  /** Carries the fields of the event. */
+  firstShift: CalendarShift;
+  shifts: CalendarShift[];
+}
+
+/** One group per event, in the order of each event's first shift. */
+export function groupByEvent(allShifts: CalendarShift[]): EventGroup[] {
+  const groups = [...groupBy(allShifts, (shift) => shift.eventId).values()];
+  return groups.flatMap((shifts) => (shifts[0] ? [{ firstShift: shifts[0], shifts }] : []));
+}
 
 /** Coverage counts, which exclude draft and cancelled shifts. */
 export function countSlots(shifts: CalendarShift[]): SlotCounts {

@@ -29,15 +29,15 @@ export function DayPicker(): ReactNode {
   return (
     <Card gap={0} padding={space.xs}>
       <WeekdayHeadings />
-      {chunks(datesIn(range), 7).map((week) => (
-        <Row key={week[0]} gap={0}>
+      {chunks(datesIn(range), 7).map((week, index) => (
+        <Row key={week[0]} gap={0} style={index > 0 && styles.divided}>
           {week.map((date) => (
             <DayCell key={date} date={date} />
           ))}
         </Row>
       ))}
       {view === 'month' && (
-        <View style={styles.legend}>
+        <View style={[styles.divided, styles.legend]}>
           <StatusLegend />
         </View>
       )}
@@ -109,7 +109,14 @@ function StatusMarks({ shifts }: { shifts: CalendarShift[] }): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  cell: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 2, borderRadius: radius.inner },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 1,
+    paddingTop: 2,
+    paddingBottom: 4,
+    borderRadius: radius.inner,
+  },
   marks: { height: 18 },
   mark: {
     height: 18,
@@ -117,11 +124,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.badge,
   },
-  legend: {
-    marginTop: space.xs,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
-    borderTopWidth: 1,
-    borderColor: colors.hairline,
-  },
+  legend: { paddingTop: space.sm, paddingBottom: space.xs },
+  divided: { borderTopWidth: 1, borderColor: colors.hairline },
 }));

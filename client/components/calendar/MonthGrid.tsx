@@ -3,13 +3,14 @@ import { getCalendarRange, type CalendarShift } from '@salver/core/rules/calenda
 import { countSlots, getGroupStatus } from '@salver/core/rules/calendarView';
 import { datesIn, isWithin, monthOf, type LocalDate } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Card, Icon, makeStyles, radius, size, space, Tap, Text, useLayout } from '@/components/ui';
+import { View } from 'react-native';
+import { Card, Icon, makeStyles, radius, space, Tap, Text, useLayout } from '@/components/ui';
 import { useCan } from '@/contexts/MembershipContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { useCalendar } from './CalendarContext';
 import { DayNumber } from './DayNumber';
+import { GridScroller } from './GridScroller';
 import { StatusBlock } from './StatusBlock';
 import { STATUS_ICONS, STATUS_TONES } from './statusTones';
 import { useShiftText } from './useShiftText';
@@ -20,11 +21,10 @@ const MAX_LINES_PER_DAY = 3;
 /** The month on a wide screen. A day lists an organiser's events, or a worker's shifts. */
 export function MonthGrid({ empty }: { empty: ReactNode }): ReactNode {
   const styles = useStyles();
-  const hasFloatingButton = useLayout() === 'tablet';
   const { selectedDate, shifts } = useCalendar();
   const weeks = chunks(datesIn(getCalendarRange(selectedDate)), 7);
   return (
-    <ScrollView contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveButton]}>
+    <GridScroller>
       {shifts.length === 0 && <View>{empty}</View>}
       <Card gap={0} padding={0} grow style={styles.grid}>
         <WeekdayHeadings />
@@ -36,7 +36,7 @@ export function MonthGrid({ empty }: { empty: ReactNode }): ReactNode {
           </View>
         ))}
       </Card>
-    </ScrollView>
+    </GridScroller>
   );
 }
 
@@ -49,7 +49,7 @@ function DayCell({ date, hasDivider }: { date: LocalDate; hasDivider: boolean })
   const shifts = shiftsByDate.get(date) ?? [];
   const { accepted, headcount } = countSlots(shifts);
   const groups = [...groupBy(shifts, (shift) => (isOrganiser ? shift.eventId : shift.id))];
-  const visibleCount = groups.length > MAX_LINES_PER_DAY ? MAX_LINES_PER_DAY - 1 : groups.length;
+  const hiddenCount = groups.length - MAX_LINES_PER_DAY;
   const isOtherMonth = !isWithin(date, monthOf(selectedDate));
   return (
     <View
@@ -73,13 +73,13 @@ function DayCell({ date, hasDivider }: { date: LocalDate; hasDivider: boolean })
           </Text>
         )}
       </Tap>
-      {groups.slice(0, visibleCount).map(([key, groupShifts]) => (
+      {groups.slice(0, MAX_LINES_PER_DAY).map(([key, groupShifts]) => (
         <EventLine key={key} shifts={groupShifts} />
       ))}
-      {groups.length > visibleCount && (
+      {hiddenCount > 0 && (
         <Tap onPress={() => openDay(date)} style={styles.moreLink}>
           <Text variant="caption" weight="500" tone="muted">
-            {t('calendar.more', { count: groups.length - visibleCount })}
+            {t('calendar.more', { count: hiddenCount })}
           </Text>
         </Tap>
       )}
@@ -93,6 +93,8 @@ function EventLine({ shifts }: { shifts: CalendarShift[] }): ReactNode {
   const format = useFormat();
   const shiftText = useShiftText();
   const isOrganiser = useCan('organise');
+  // A tablet's column is too narrow for the name and the count on one line.
+  const isSingleLine = useLayout() === 'wide';
   const { now, selectedShiftId, openShift, openDay } = useCalendar();
   const [firstShift] = shifts;
   if (!firstShift) return null;
@@ -109,9 +111,9 @@ function EventLine({ shifts }: { shifts: CalendarShift[] }): ReactNode {
       label={isSingleShift ? shiftText.formatLabel(firstShift, status) : groupLabel}
       selected={shifts.some((shift) => shift.id === selectedShiftId)}
       onPress={() => (isSingleShift ? openShift(id) : openDay(date))}
-      style={styles.line}
+      style={isSingleLine && styles.line}
     >
-      <Text variant="caption" weight="500" numberOfLines={1} grow>
+      <Text variant="caption" weight="500" numberOfLines={1} grow={isSingleLine}>
         {isOrganiser ? eventName : `${format.time(startsAt, timeZone)} ${eventName}`}
       </Text>
       {isOrganiser && headcount > 0 ? (
@@ -126,19 +128,11 @@ function EventLine({ shifts }: { shifts: CalendarShift[] }): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  content: {
-    flexGrow: 1,
-    gap: space.lg,
-    paddingHorizontal: space.gutter,
-    paddingTop: space.xs,
-    paddingBottom: space.gutter,
-  },
-  aboveButton: { paddingBottom: size.fab + 2 * space.gutter },
   grid: { overflow: 'hidden' },
   week: {
     flexGrow: 1,
     flexDirection: 'row',
-    minHeight: 116,
+    minHeight: 88,
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },

@@ -14,7 +14,7 @@ interface ShiftBlockProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A shift in the week grid or the day timeline, whose row names its event. */
+/** A shift in the week grid or the day timeline, under or beside the name of its event. */
 export function ShiftBlock({ shift, style }: ShiftBlockProps): ReactNode {
   const t = useText();
   const shiftText = useShiftText();

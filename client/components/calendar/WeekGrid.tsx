@@ -1,84 +1,49 @@
-import { countSlots, getGroupStatus } from '@salver/core/rules/calendarView';
+import { countSlots, getGroupStatus, groupByEvent } from '@salver/core/rules/calendarView';
 import { datesIn, weekdayOf, weekOf, type LocalDate } from '@salver/core/rules/time';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AddShiftSheet, type AddShiftTarget } from '@/components/events/AddShiftSheet';
-import { Icon, makeStyles, radius, Row, size, space, Tap, Text } from '@/components/ui';
+import { Button, makeStyles, radius, Row, size, space, Tap, Text } from '@/components/ui';
 import { useCan } from '@/contexts/MembershipContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useText } from '@/hooks/useText';
+import { AddCell } from './AddCell';
 import { useCalendar } from './CalendarContext';
 import { DayNumber } from './DayNumber';
-import { EventGrid, type EventRow } from './EventGrid';
-import { ShiftBlock } from './ShiftBlock';
+import { GridScroller } from './GridScroller';
 import { STATUS_TONES } from './statusTones';
 import { useShiftText } from './useShiftText';
+import { WeekEventCard } from './WeekEventCard';
 
-/** Events by weekday. An organiser adds a shift or an event from an empty cell. */
+/** The columns are not virtualised, so a busier day links to the day view, which is. */
+const MAX_EVENTS_PER_DAY = 12;
+/** Below this width the grid scrolls horizontally. */
+const MIN_GRID_WIDTH = 660;
+
+/** Seven columns of event cards, each ending in a cell that creates an event on that day. */
 export function WeekGrid({ empty }: { empty: ReactNode }): ReactNode {
   const styles = useStyles();
-  const t = useText();
-  const format = useFormat();
-  const navigate = useNavigate();
-  const isOrganiser = useCan('organise');
-  const { selectedDate, today } = useCalendar();
+  const { selectedDate, shifts } = useCalendar();
   const [addTarget, setAddTarget] = useState<AddShiftTarget>();
   const dates = datesIn(weekOf(selectedDate));
-  const canAddOn = (date: LocalDate): boolean => isOrganiser && date >= today;
-
-  function renderCell({ firstShift, shifts }: EventRow, date: LocalDate): ReactNode {
-    const { eventId, eventName, timeZone } = firstShift;
-    const dayShifts = shifts.filter((shift) => shift.date === date);
-    if (dayShifts.length > 0)
-      return dayShifts.map((shift) => <ShiftBlock key={shift.id} shift={shift} />);
-    if (!canAddOn(date)) return null;
-    return (
-      <AddCell
-        label={t('calendar.addShiftTo', { event: eventName, date: format.date(date, 'weekday') })}
-        onPress={() =>
-          setAddTarget({ eventId, eventName, timeZone, dates: { from: date, to: date } })
-        }
-      />
-    );
-  }
-
   return (
     <>
-      <EventGrid
-        headings={
-          <Row gap={0} align="stretch">
+      <ScrollView horizontal contentContainerStyle={styles.grid}>
+        <View style={styles.headings}>
+          {dates.map((date) => (
+            <DayHeading key={date} date={date} />
+          ))}
+        </View>
+        <GridScroller>
+          <View style={styles.columns}>
             {dates.map((date) => (
-              <DayHeading key={date} date={date} />
-            ))}
-          </Row>
-        }
-        renderRow={(row) => (
-          <View style={styles.cells}>
-            {dates.map((date, index) => (
-              <View key={date} style={[styles.cell, index > 0 && styles.cellDivider]}>
-                {renderCell(row, date)}
-              </View>
+              <DayColumn key={date} date={date} onAddShift={setAddTarget} />
             ))}
           </View>
-        )}
-        footer={
-          <View style={styles.cells}>
-            {dates.map((date) => (
-              <View key={date} style={styles.cell}>
-                {canAddOn(date) && (
-                  <AddCell
-                    label={t('calendar.newEventOn', { date: format.date(date, 'weekday') })}
-                    caption={t('common.event')}
-                    onPress={() => navigate('NewEvent', { date })}
-                  />
-                )}
-              </View>
-            ))}
-          </View>
-        }
-        empty={empty}
-      />
+          {shifts.length === 0 && <View>{empty}</View>}
+        </GridScroller>
+      </ScrollView>
       {addTarget && <AddShiftSheet {...addTarget} onClose={() => setAddTarget(undefined)} />}
     </>
   );
@@ -118,49 +83,66 @@ function DayHeading({ date }: { date: LocalDate }): ReactNode {
   );
 }
 
-interface AddCellProps {
-  label: string;
-  caption?: string;
-  onPress(): void;
+interface DayColumnProps {
+  date: LocalDate;
+  onAddShift(target: AddShiftTarget): void;
 }
 
-function AddCell({ label, caption, onPress }: AddCellProps): ReactNode {
+function DayColumn({ date, onAddShift }: DayColumnProps): ReactNode {
   const styles = useStyles();
+  const t = useText();
+  const format = useFormat();
+  const navigate = useNavigate();
+  const { today, shiftsByDate, openDay } = useCalendar();
+  const canAdd = useCan('organise') && date >= today;
+  const groups = groupByEvent(shiftsByDate.get(date) ?? []);
+  const hiddenCount = groups.length - MAX_EVENTS_PER_DAY;
   return (
-    <Tap label={label} onPress={onPress} style={styles.addCell}>
-      <Icon name="plus" size={16} tone="muted" />
-      {caption && (
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {caption}
-        </Text>
+    <View style={styles.column}>
+      {groups.slice(0, MAX_EVENTS_PER_DAY).map((group) => (
+        <WeekEventCard
+          key={group.firstShift.eventId}
+          group={group}
+          onAddShift={canAdd ? onAddShift : undefined}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={t('calendar.more', { count: hiddenCount })}
+          variant="text"
+          compact
+          onPress={() => openDay(date)}
+        />
       )}
-    </Tap>
+      {canAdd && (
+        <AddCell
+          label={t('calendar.newEventOn', { date: format.date(date, 'weekday') })}
+          caption={t('common.event')}
+          onPress={() => navigate('NewEvent', { date })}
+        />
+      )}
+    </View>
   );
 }
 
-const COLUMN_WIDTH = `${100 / 7}%` as const;
+const COLUMN_GAP = 6;
 
 const useStyles = makeStyles(({ colors }) => ({
-  heading: {
-    width: COLUMN_WIDTH,
-    minHeight: size.touch,
-    alignItems: 'center',
-    paddingVertical: 2,
-    borderRadius: radius.inner,
-  },
-  cells: { flexGrow: 1, flexDirection: 'row' },
-  cell: { width: COLUMN_WIDTH, gap: space.xs, padding: space.xs },
-  cellDivider: { borderLeftWidth: 1, borderColor: colors.hairline },
-  addCell: {
-    flexGrow: 1,
+  grid: { flexDirection: 'column', width: '100%', minWidth: MIN_GRID_WIDTH },
+  headings: {
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    minHeight: size.touch,
-    borderRadius: radius.inner,
-    borderWidth: 1,
-    borderStyle: 'dashed',
+    gap: COLUMN_GAP,
+    marginHorizontal: space.gutter,
+    borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
+  heading: {
+    flex: 1,
+    minHeight: size.touch,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.inner,
+  },
+  columns: { flexDirection: 'row', gap: COLUMN_GAP },
+  column: { flex: 1, gap: COLUMN_GAP },
 }));
