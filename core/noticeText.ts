@@ -59,7 +59,7 @@ export function noticePath(
     case 'query_answered':
     case 'approval_undone':
     case 'conflict_settled':
-      return screenUrl('History', query);
+      return screenUrl('History', { shiftId: shift.id, ...query });
     case 'people_missing':
       return screenUrl('Live', { eventId: shift.eventId, ...query });
     case 'claim':

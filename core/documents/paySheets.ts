@@ -1,6 +1,7 @@
 import type { PaidShift, PayrollLine, PayStatement } from '../api/routes/payShapes';
 import { subtractMoney, type Decimal } from '../rules/money';
 import type { AdjustmentKind, PartKind } from '../rules/pay';
+import { hasDifferenceDue } from '../rules/payPeriods';
 import { toInstant, wallClock, type LocalDate } from '../rules/time';
 import type { DocumentContext } from './context';
 import { buildTable, type Column, type Table } from './table';
@@ -35,7 +36,7 @@ export function buildPayrollTable(context: DocumentContext, statements: PayState
     { header: t('vouchers'), kind: 'money', value: (line) => line.vouchers },
     { header: t('total'), kind: 'money', value: (line) => line.total },
   ];
-  if (statements.some(({ period }) => period.paidOn && period.status !== 'paid')) {
+  if (statements.some(({ period }) => hasDifferenceDue(period))) {
     const getDueAmount = (line: PayrollLine): Decimal =>
       subtractMoney(line.total, getPaidAmount(line), agency.currency);
     columns.push(

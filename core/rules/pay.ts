@@ -156,3 +156,17 @@ export function payTotals(
     total: sum(Object.values(amounts)),
   };
 }
+
+/** The hours and amount of each kind of pay that occurs in `pays`, in `PART_KINDS` order. */
+export function sumPartsByKind(
+  pays: readonly Pick<Pay, 'parts'>[],
+  currency: string,
+): Omit<PayPart, 'rate'>[] {
+  const allParts = pays.flatMap(({ parts }) => parts);
+  return PART_KINDS.map((kind) => {
+    const parts = allParts.filter((part) => part.kind === kind);
+    const amounts = parts.map(({ amount }) => amount);
+    const hours = exactHours(sumOf(parts, (part) => part.hours));
+    return { kind, hours, amount: sumMoney(amounts, currency) };
+  }).filter(({ hours }) => hours > 0);
+}

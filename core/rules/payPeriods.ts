@@ -38,3 +38,8 @@ export function uncovered(
   }
   return from <= within.to ? [...gaps, { from, to: within.to }] : gaps;
 }
+
+/** Whether the period was paid and then reopened, and has not been marked paid again. */
+export function hasDifferenceDue(period: { status: PeriodStatus; paidOn: string | null }): boolean {
+  return period.paidOn !== null && period.status !== 'paid';
+}

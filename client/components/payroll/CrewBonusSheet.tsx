@@ -1,34 +1,31 @@
 import { useState, type ReactNode } from 'react';
-import { Banner, MultiSelect, ReadView, Select } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
+import { ReadView, Select } from '@/components/ui';
 import { useRead } from '@/hooks/useRead';
 import { useSend } from '@/hooks/useSend';
 import { useText } from '@/hooks/useText';
 import { AdjustmentSheet } from './AdjustmentSheet';
+import { CrewField, useCrewSelection } from './CrewField';
+import { usePeriodName } from './usePeriodName';
 
 /** The select value for the proposed pay period, which is created on save. */
 const PROPOSED_PERIOD = 'proposed';
 
 interface CrewBonusSheetProps {
   eventId: string;
-  /** Defaults to the earliest open period that ends on or after the event's last day. */
-  periodId?: string;
   onClose(): void;
 }
 
 /** Adds a bonus or voucher for everyone who worked an event or is still booked for it. */
-export function CrewBonusSheet({ eventId, periodId, onClose }: CrewBonusSheetProps): ReactNode {
+export function CrewBonusSheet({ eventId, onClose }: CrewBonusSheetProps): ReactNode {
   const t = useText();
-  const format = useFormat();
+  const getPeriodName = usePeriodName();
   const send = useSend();
-  const crewRead = useRead('GET /events/:eventId/paid-crew', { params: { eventId } });
+  const crew = useCrewSelection(eventId);
   const periodsRead = useRead('GET /pay-periods');
-  const [selectedMemberIds, setSelectedMemberIds] = useState<string[]>();
-  const [selectedPeriodId, setSelectedPeriodId] = useState(periodId);
+  const [selectedPeriodId, setSelectedPeriodId] = useState<string>();
 
-  const { eventName, endDate = '', crew = [] } = crewRead.data ?? {};
+  const { eventName, endDate = '' } = crew.read.data ?? {};
   const { periods = [], proposed } = periodsRead.data ?? {};
-  const memberIds = selectedMemberIds ?? crew.map(({ id }) => id);
   const openPeriods = periods.filter(({ status }) => status === 'open').reverse();
   const targetPeriodId =
     selectedPeriodId ?? openPeriods.find(({ to }) => to >= endDate)?.id ?? PROPOSED_PERIOD;
@@ -44,25 +41,11 @@ export function CrewBonusSheet({ eventId, periodId, onClose }: CrewBonusSheetPro
     <AdjustmentSheet
       title={t('payroll.adjustments.forCrew')}
       subtitle={eventName}
-      memberIds={proposed ? memberIds : []}
+      memberIds={proposed ? crew.memberIds : []}
       resolvePeriodId={resolvePeriodId}
       onClose={onClose}
     >
-      <ReadView read={crewRead}>
-        {() =>
-          crew.length === 0 ? (
-            <Banner tone="amber" message={t('payroll.adjustments.noCrew')} />
-          ) : (
-            <MultiSelect
-              label={t('payroll.adjustments.people')}
-              icon="users"
-              options={crew.map(({ id, name }) => ({ value: id, label: name }))}
-              value={memberIds}
-              onChange={setSelectedMemberIds}
-            />
-          )
-        }
-      </ReadView>
+      <CrewField {...crew} />
       <ReadView read={periodsRead}>
         {(overview) => (
           <Select
@@ -71,11 +54,11 @@ export function CrewBonusSheet({ eventId, periodId, onClose }: CrewBonusSheetPro
             options={[
               ...openPeriods.map((period) => ({
                 value: period.id,
-                label: format.dateRange(period),
+                label: getPeriodName(period),
               })),
               {
                 value: PROPOSED_PERIOD,
-                label: format.dateRange(overview.proposed),
+                label: getPeriodName(overview.proposed),
                 hint: t('payroll.periods.new'),
               },
             ]}

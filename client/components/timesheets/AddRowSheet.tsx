@@ -4,17 +4,8 @@ import type { LocalDate } from '@salver/core/rules/time';
 import { resolveClockTimes, type CorrectedTimes } from '@salver/core/rules/timesheets';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { MemberPickerSheet } from '@/components/people/MemberPickerSheet';
-import {
-  Button,
-  DateField,
-  PickerField,
-  Select,
-  Sheet,
-  joinParts,
-  useSubmit,
-  useToast,
-} from '@/components/ui';
+import { WorkerField } from '@/components/payroll/WorkerField';
+import { Button, DateField, Select, Sheet, joinParts, useSubmit, useToast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
 import { useRefusalText } from '@/hooks/useRefusalText';
@@ -49,7 +40,6 @@ export function AddRowSheet({ initialShift, onClose }: AddRowSheetProps): ReactN
   const [date, setDate] = useState<LocalDate | null>(initialShift?.date ?? today);
   const [pickedShift, setPickedShift] = useState(initialShift);
   const [member, setMember] = useState<PersonRef>();
-  const [isPickingMember, setIsPickingMember] = useState(false);
   const shiftsRead = useRead(
     'GET /timesheets/shifts',
     { query: { date: date ?? today } },
@@ -90,12 +80,7 @@ export function AddRowSheet({ initialShift, onClose }: AddRowSheetProps): ReactN
   );
   return (
     <Sheet title={t('timesheets.addRow')} onClose={onClose} dirty={save.dirty} footer={saveButton}>
-      <PickerField
-        label={t('common.roles.worker')}
-        icon="user"
-        text={member?.name ?? ''}
-        onPress={() => setIsPickingMember(true)}
-      />
+      <WorkerField value={member} onChange={setMember} />
       <DateField label={t('common.date')} value={date} onChange={setDate} max={today} />
       <Select
         label={t('timesheets.shift')}
@@ -111,17 +96,6 @@ export function AddRowSheet({ initialShift, onClose }: AddRowSheetProps): ReactN
         onChange={selectShift}
       />
       {shift && <TimesFields form={form} shift={shift} initialTimes={getScheduledTimes(shift)} />}
-      {isPickingMember && (
-        <MemberPickerSheet
-          title={t('common.roles.worker')}
-          state="all"
-          onPick={(picked) => {
-            setMember(picked);
-            setIsPickingMember(false);
-          }}
-          onClose={() => setIsPickingMember(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -1,10 +1,9 @@
 import type { TimesheetRow } from '@salver/core/api/routes/timesheets';
 import type { ReactNode } from 'react';
+import { PersonCell } from '@/components/payroll/PersonCell';
 import {
-  Avatar,
   Checkbox,
   List,
-  Row,
   Stack,
   Table,
   Text,
@@ -114,14 +113,7 @@ function useRowColumns(): Column<TimesheetRow>[] {
     {
       title: t('common.roles.worker'),
       flex: 5,
-      render: (row) => (
-        <Row>
-          <Avatar name={row.memberName} size={32} />
-          <Text variant="label" numberOfLines={2}>
-            {row.memberName}
-          </Text>
-        </Row>
-      ),
+      render: (row) => <PersonCell name={row.memberName} />,
     },
     {
       title: t('common.event'),

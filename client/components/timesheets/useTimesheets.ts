@@ -38,9 +38,17 @@ function parseDateParam(param = ''): LocalDate | undefined {
 function useDefaultRange(isNeeded: boolean): void {
   const setParams = useSetParams();
   const today = useToday();
-  const pending = useRead('GET /timesheets/pending', {}, { throttleMs: RELOAD_THROTTLE_MS });
-  const isLoaded = !pending.fetching && Boolean(pending.data ?? pending.refusal);
-  const oldestDate = pending.data?.oldestDate ?? today;
+  const { data, reload } = useRead(
+    'GET /timesheets/pending',
+    {},
+    { throttleMs: RELOAD_THROTTLE_MS },
+  );
+  const oldestDate = data?.oldestDate ?? today;
+  // The menu badge shares this read and reloads it rarely, so the cached value may be stale.
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    void reload().then(() => setIsLoaded(true));
+  }, [reload]);
   useEffect(() => {
     if (isNeeded && isLoaded) setParams({ ...getDefaultRange(oldestDate, today) });
   }, [isNeeded, isLoaded, oldestDate, today, setParams]);

@@ -1,1 +1,26 @@
-export const history = {};
+export const history = {
+  title: 'History',
+  heading: 'My history',
+  hint: 'Your own shifts and payslips',
+  view: 'View',
+  year: 'Year',
+  earned: 'Earned in {{year}}',
+  approvedHours: '{{hours}} approved · before tax',
+  issued: 'On payslips',
+  approved: 'For your next payslip',
+  unapproved: 'About {{amount}} more is awaiting approval.',
+  viewPayslip: 'View',
+  noShifts: 'No shifts worked yet',
+  noShiftsHint: 'Each shift appears here once you check in, with its hours and pay.',
+  noPayslips: 'No payslips yet',
+  noPayslipsHint: 'A payslip appears here when your agency closes a pay period.',
+  deactivated: 'You no longer work for {{agency}}. Your hours and payslips stay here.',
+  query: {
+    action: 'Query these hours',
+    worked: 'I worked this shift',
+    label: 'What happened?',
+    hint: 'Say when you started and finished. A manager will answer.',
+    waiting: 'Waiting for a manager’s answer',
+    sentToast: 'Sent to your agency',
+  },
+};
