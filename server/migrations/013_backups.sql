@@ -7,3 +7,6 @@ create table backup_runs (
   failure_cause text check (failure_cause in ('directory', 'dump')),
   check ((size_bytes is null) <> (failure_cause is null))
 );
+
+-- The erasure log beside the backups is compared with these rows every few seconds.
+create index members_erased on members (id, agency_id) where erased_at is not null;

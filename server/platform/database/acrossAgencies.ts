@@ -4,11 +4,17 @@ import type { Database } from './connect';
 /** Finds rows in any agency, and selects nothing of them but `agencyId`. */
 export type AgencyQuery = (database: Database) => { execute(): Promise<{ agencyId: string }[]> };
 
-/** The only look-ups that see every agency. They return agency ids and nothing else. */
+export interface MemberRef {
+  agencyId: string;
+  memberId: string;
+}
+
+/** The only queries that span agencies. They return ids and nothing else. */
 export interface AcrossAgencies {
   ofAccount(accountId: string): Promise<string[]>;
   ofInviteCode(code: string): Promise<string | undefined>;
   ofFeedToken(token: string): Promise<string | undefined>;
+  listErasedMembers(): Promise<MemberRef[]>;
   withWorkDue(query: AgencyQuery): Promise<string[]>;
 }
 
@@ -29,6 +35,12 @@ export function acrossAgencies(database: Database): AcrossAgencies {
       first((db) => db.selectFrom('invites').select('agencyId').where('code', '=', code)),
     ofFeedToken: (token) =>
       first((db) => db.selectFrom('calendarFeeds').select('agencyId').where('token', '=', token)),
+    listErasedMembers: () =>
+      database
+        .selectFrom('members')
+        .select(['agencyId', 'id as memberId'])
+        .where('erasedAt', 'is not', null)
+        .execute(),
     withWorkDue: ids,
   };
 }
