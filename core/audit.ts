@@ -34,3 +34,42 @@ export const AUDIT_ACTIONS = [
   'member_erased',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+export const AUDIT_CATEGORIES = ['timesheets', 'shifts', 'pay', 'people', 'settings'] as const;
+export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
+
+export const CATEGORY_BY_ACTION: Record<AuditAction, AuditCategory> = {
+  row_added: 'timesheets',
+  row_corrected: 'timesheets',
+  row_approved: 'timesheets',
+  approval_undone: 'timesheets',
+  claim_accepted: 'timesheets',
+  claim_rejected: 'timesheets',
+  conflict_settled: 'timesheets',
+  query_answered: 'timesheets',
+  roll_call_in: 'shifts',
+  roll_call_out: 'shifts',
+  radius_overridden: 'shifts',
+  radius_restored: 'shifts',
+  eligibility_waived: 'shifts',
+  no_show_replaced: 'shifts',
+  venue_moved: 'shifts',
+  rate_changed: 'pay',
+  shift_rate_changed: 'pay',
+  charge_rate_changed: 'pay',
+  pay_rules_changed: 'pay',
+  adjustment_added: 'pay',
+  adjustment_removed: 'pay',
+  period_finalized: 'pay',
+  period_reopened: 'pay',
+  period_paid: 'pay',
+  settings_changed: 'settings',
+  role_changed: 'people',
+  member_deactivated: 'people',
+  member_reactivated: 'people',
+  account_attached: 'people',
+  staff_imported: 'people',
+  deletion_requested: 'people',
+  deletion_cancelled: 'people',
+  member_erased: 'people',
+};

@@ -23,6 +23,8 @@ const DATE_STYLES = {
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Friday 7 May 2027 */
   long: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** Sept */
+  shortMonth: { month: 'short' },
   /** May 2027 */
   month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -1,4 +1,4 @@
-export const REPORT_GROUPINGS = ['worker', 'event', 'client', 'jobTitle'] as const;
+export const REPORT_GROUPINGS = ['event', 'client', 'worker', 'jobTitle'] as const;
 export type ReportGrouping = (typeof REPORT_GROUPINGS)[number];
 
 /** The longest date range of a report, a client statement or the dashboard. */

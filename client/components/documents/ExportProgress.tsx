@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, ProgressBar, Row, space, Stack, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import type { RunningExport } from './useExport';
 
@@ -9,7 +8,6 @@ const DISPLAY_DELAY_MS = 1500;
 
 export function ExportProgress({ progress, cancel }: RunningExport): ReactNode {
   const t = useText();
-  const format = useFormat();
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(true), DISPLAY_DELAY_MS);
@@ -17,7 +15,7 @@ export function ExportProgress({ progress, cancel }: RunningExport): ReactNode {
   }, []);
 
   if (!isVisible) return null;
-  const percent = format.percent(Math.round(progress * 100) / 100);
+  const percent = Math.round(progress * 100);
   return (
     <Row gap={space.md}>
       <Stack gap={space.xs} grow>

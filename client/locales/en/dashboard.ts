@@ -1,1 +1,56 @@
-export const dashboard = {};
+export const dashboard = {
+  "title": "Dashboard",
+  "hint": "Coverage, cost and attendance",
+  "openReports": "Open these dates in Reports",
+  "coverage": "Coverage",
+  "placesFilled": "{{accepted}} of {{headcount}} places filled",
+  "noShifts": "No shifts on these dates",
+  "totalCost": "Total cost",
+  "approvedPay": "Approved pay, before tax",
+  "plusUnapproved": "{{amount}} more awaits approval",
+  "presentToday": "Present today",
+  "absentToday": "Absent today",
+  "lateCount": "{{count}} late",
+  "expectedCount": "{{count}} still expected",
+  "notArrivedCount": "Not arrived yet: {{count}}",
+  "charts": {
+    "cost": "Cost over time",
+    "coverage": "Places",
+    "attendance": "Attendance",
+    "jobTitles": "Approved work by job title"
+  },
+  "units": {
+    "day": "By day",
+    "week": "By week",
+    "month": "By month"
+  },
+  "showTotals": "Show totals",
+  "approved": "Approved",
+  "unapproved": "To approve",
+  "scheduled": "Scheduled",
+  "filled": "Filled",
+  "unfilled": "Unfilled",
+  "onTime": "On time",
+  "late": "Late",
+  "absent": "Absent",
+  "noApprovedWork": "No work on these dates has been approved yet.",
+  "emptyTitle": "Nothing to chart yet",
+  "emptyMessage": "Choose other dates, or create an event with shifts.",
+  "createEvent": "Create an event",
+  "attention": {
+    "title": "Needs attention",
+    "none": "Nothing needs attention right now.",
+    "notArrived_one": "{{count}} person has not arrived",
+    "notArrived_other": "{{count}} people have not arrived",
+    "notArrivedHint": "Their shift has started",
+    "review_one": "{{count}} row to review",
+    "review_other": "{{count}} rows to review",
+    "clean_one": "{{count}} row ready to approve",
+    "clean_other": "{{count}} rows ready to approve",
+    "unfilled_one": "{{count}} unfilled shift",
+    "unfilled_other": "{{count}} unfilled shifts",
+    "unfilledHint_one": "{{count}} place in the next 7 days",
+    "unfilledHint_other": "{{count}} places in the next 7 days",
+    "needed": "{{count}} to fill"
+  }
+};

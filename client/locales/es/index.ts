@@ -4,6 +4,7 @@ import { spokenLanguages } from '@salver/core/locales/es/spokenLanguages';
 import { access } from './access';
 import { agency } from './agency';
 import { attendance } from './attendance';
+import { audit } from './audit';
 import { calendar } from './calendar';
 import { chat } from './chat';
 import { common } from './common';
@@ -29,6 +30,7 @@ export const catalogue = {
   access,
   agency,
   attendance,
+  audit,
   calendar,
   chat,
   common,

@@ -53,7 +53,7 @@ const clientStatement = z.object({
   lines: z.array(statementLine),
   totals: reportTotals,
   /** The job titles in `lines` that have no charge rate. */
-  unratedJobTitles: z.array(z.string()),
+  unratedJobTitles: z.array(z.object({ id: id('jobTitle'), name: z.string() })),
   unapprovedRowCount: z.number(),
 });
 export type ClientStatement = z.infer<typeof clientStatement>;
@@ -75,7 +75,10 @@ export const reportRoutes = {
     access: 'manage',
     /** `search` and `limit` select rows, and do not affect `totals`. */
     query: reportFilter.extend({ search: freeText(100).optional(), limit }),
-    response: report.extend({ rowCount: z.number(), unapprovedRowCount: z.number() }),
+    response: report.extend({
+rowCount: z.number(),
+/** The number of rows that match `search`. */
+matchCount: z.number(), unapprovedRowCount: z.number() }),
   },
   'GET /clients/:clientId/statement': {
     summary: "A client's approved hours at their charge rates, with one line per shift",

@@ -1,5 +1,4 @@
 import type { ClientStatement } from '@salver/core/api/routes/reports';
-import { unique } from '@salver/core/collections';
 import type { AgencyScope } from '../../platform/scope';
 import { loadChargedShifts, sumChargedShifts } from './chargedShifts';
 import { countUnapprovedRows, validateFilter, type ShiftFilter } from './shiftFilter';
@@ -16,11 +15,12 @@ export async function loadClientStatement(
     .executeTakeFirstOrThrow();
   const lines = (await loadChargedShifts(scope, filter)).filter(({ hours }) => hours > 0);
   const unratedLines = lines.filter(({ charge }) => charge === null);
+  const unratedNames = new Map(unratedLines.map((line) => [line.jobTitleId, line.jobTitle]));
   return {
     client,
     lines,
     totals: sumChargedShifts(lines, scope.agency.currency),
-    unratedJobTitles: unique(unratedLines.map(({ jobTitle }) => jobTitle)),
+    unratedJobTitles: [...unratedNames].map(([id, name]) => ({ id, name })),
     unapprovedRowCount: await countUnapprovedRows(scope, filter),
   };
 }
