@@ -5,7 +5,15 @@ import { DashboardCharts } from '@/components/dashboard/DashboardCharts';
 import { KpiTiles } from '@/components/dashboard/KpiTiles';
 import { EventFilter } from '@/components/events/EventFilter';
 import { useRangeParams } from '@/components/reports/useRangeParams';
-import { ChipRow, DateRangeChip, EmptyState, IconButton, ReadView, Screen, type RangePreset } from '@/components/ui';
+import {
+  ChipRow,
+  DateRangeChip,
+  EmptyState,
+  IconButton,
+  ReadView,
+  Screen,
+  type RangePreset,
+} from '@/components/ui';
 import { InViewContext } from '@/contexts/InViewContext';
 import { useMembership } from '@/contexts/MembershipContext';
 import { useNavigate } from '@/hooks/useNavigate';
@@ -13,7 +21,14 @@ import { useParams, useSetParams } from '@/hooks/useParams';
 import { useRead } from '@/hooks/useRead';
 import { useText } from '@/hooks/useText';
 
-const PRESETS: RangePreset[] = ['today', 'thisWeek', 'nextWeek', 'thisMonth', 'lastMonth', 'thisYear'];
+const PRESETS: RangePreset[] = [
+  'today',
+  'thisWeek',
+  'nextWeek',
+  'thisMonth',
+  'lastMonth',
+  'thisYear',
+];
 
 /** Every check-in changes the data, so reloads are throttled. */
 const READ_OPTIONS = { throttleMs: 5000, holdPrevious: true };
@@ -26,7 +41,11 @@ export default function DashboardScreen(): ReactNode {
   const { eventId } = useParams('Dashboard');
   const query = { ...range, eventId };
   const read = useRead('GET /dashboard', { query }, READ_OPTIONS);
-  const { data: attention, reload: reloadAttention } = useRead('GET /dashboard/attention', {}, READ_OPTIONS);
+  const { data: attention, reload: reloadAttention } = useRead(
+    'GET /dashboard/attention',
+    {},
+    READ_OPTIONS,
+  );
   const { reload: reloadKpis } = read;
   const reload = useCallback(async () => {
     await Promise.all([reloadKpis(), reloadAttention()]);
@@ -46,13 +65,26 @@ export default function DashboardScreen(): ReactNode {
       read={{ ...read, reload }}
       actions={
         navigate.canOpen('Reports') && (
-          <IconButton icon="file-text" label={t('dashboard.openReports')} onPress={() => navigate('Reports', query)} />
+          <IconButton
+            icon="file-text"
+            label={t('dashboard.openReports')}
+            onPress={() => navigate('Reports', query)}
+          />
         )
       }
       toolbar={
         <ChipRow scroll>
-          <DateRangeChip label={t('common.dates')} value={range} presets={PRESETS} onChange={({ from, to }) => setParams({ from, to })} />
-          <EventFilter value={eventId} range={range} onChange={(id) => setParams({ eventId: id })} />
+          <DateRangeChip
+            label={t('common.dates')}
+            value={range}
+            presets={PRESETS}
+            onChange={({ from, to }) => setParams({ from, to })}
+          />
+          <EventFilter
+            value={eventId}
+            range={range}
+            onChange={(id) => setParams({ eventId: id })}
+          />
         </ChipRow>
       }
     >
@@ -71,7 +103,10 @@ export default function DashboardScreen(): ReactNode {
                   icon="bar-chart-2"
                   title={t('dashboard.emptyTitle')}
                   message={t('dashboard.emptyMessage')}
-                  action={{ label: t('dashboard.createEvent'), onPress: () => navigate('NewEvent') }}
+                  action={{
+                    label: t('dashboard.createEvent'),
+                    onPress: () => navigate('NewEvent'),
+                  }}
                 />
               )}
             </>

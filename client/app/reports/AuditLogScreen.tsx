@@ -26,7 +26,10 @@ export default function AuditLogScreen(): ReactNode {
       <FilterChip
         label={t('audit.category')}
         icon="tag"
-        options={AUDIT_CATEGORIES.map((value) => ({ value, label: t(`audit.categories.${value}`) }))}
+        options={AUDIT_CATEGORIES.map((value) => ({
+          value,
+          label: t(`audit.categories.${value}`),
+        }))}
         value={category}
         onChange={(value) => setFilters({ ...filters, category: value })}
       />
@@ -38,8 +41,14 @@ export default function AuditLogScreen(): ReactNode {
         selected={member !== undefined}
         onPress={() => setIsPickingMember(true)}
       />
-      <DateRangeChip label={t('common.dates')} value={range} onChange={(value) => setFilters({ ...filters, range: value })} />
-      {(category || member || range) && <Chip label={t('common.clear')} icon="x" onPress={() => setFilters({})} />}
+      <DateRangeChip
+        label={t('common.dates')}
+        value={range}
+        onChange={(value) => setFilters({ ...filters, range: value })}
+      />
+      {(category || member || range) && (
+        <Chip label={t('common.clear')} icon="x" onPress={() => setFilters({})} />
+      )}
     </ChipRow>
   );
 
@@ -49,7 +58,10 @@ export default function AuditLogScreen(): ReactNode {
       {isPickingMember && (
         <MemberPickerSheet
           title={t('audit.person')}
-          onPick={(person) => setFilters({ ...filters, member: person })}
+          onPick={(person) => {
+            setFilters({ ...filters, member: person });
+            setIsPickingMember(false);
+          }}
           onClose={() => setIsPickingMember(false)}
         />
       )}

@@ -7,7 +7,14 @@ import { ClientStatementView } from '@/components/reports/ClientStatementView';
 import { ReportView } from '@/components/reports/ReportView';
 import { StatementClientList } from '@/components/reports/StatementClientList';
 import { useRangeParams } from '@/components/reports/useRangeParams';
-import { ChipGroup, ChipRow, DateRangeChip, FilterChip, Screen, type RangePreset } from '@/components/ui';
+import {
+  ChipGroup,
+  ChipRow,
+  DateRangeChip,
+  FilterChip,
+  Screen,
+  type RangePreset,
+} from '@/components/ui';
 import { useParams, useSetParams } from '@/hooks/useParams';
 import { useRead } from '@/hooks/useRead';
 import { useText } from '@/hooks/useText';
@@ -39,7 +46,12 @@ export default function ReportsScreen(): ReactNode {
           onChange={(value) => setParams({ view: value })}
         />
         <ChipRow scroll>
-          <DateRangeChip label={t('common.dates')} value={range} presets={PRESETS} onChange={({ from, to }) => setParams({ from, to })} />
+          <DateRangeChip
+            label={t('common.dates')}
+            value={range}
+            presets={PRESETS}
+            onChange={({ from, to }) => setParams({ from, to })}
+          />
           <FilterChip
             label={t('common.client')}
             icon="briefcase"
@@ -47,7 +59,11 @@ export default function ReportsScreen(): ReactNode {
             value={clientId}
             onChange={(id) => setParams({ clientId: id })}
           />
-          <EventFilter value={eventId} range={range} onChange={(id) => setParams({ eventId: id })} />
+          <EventFilter
+            value={eventId}
+            range={range}
+            onChange={(id) => setParams({ eventId: id })}
+          />
         </ChipRow>
       </>
     ),
@@ -56,7 +72,10 @@ export default function ReportsScreen(): ReactNode {
   if (view !== 'statement') {
     const reportFilter = { ...filter, groupBy: view };
     return (
-      <Screen {...frame} footer={<ExportButtons document={{ kind: 'report', ...reportFilter }} primary compact />}>
+      <Screen
+        {...frame}
+        footer={<ExportButtons document={{ kind: 'report', ...reportFilter }} primary compact />}
+      >
         <ReportView key={view} filter={reportFilter} />
       </Screen>
     );
@@ -69,7 +88,16 @@ export default function ReportsScreen(): ReactNode {
     );
   }
   return (
-    <Screen {...frame} footer={<ExportButtons document={{ kind: 'clientStatement', ...filter, clientId }} primary compact />}>
+    <Screen
+      {...frame}
+      footer={
+        <ExportButtons
+          document={{ kind: 'clientStatement', ...filter, clientId }}
+          primary
+          compact
+        />
+      }
+    >
       <ClientStatementView key={clientId} clientId={clientId} filter={{ ...range, eventId }} />
     </Screen>
   );

@@ -2,7 +2,21 @@ import type { AuditLogEntry, AuditQuery } from '@salver/core/api/routes/audit';
 import { CATEGORY_BY_ACTION, type AuditCategory } from '@salver/core/audit';
 import { localDate, toInstant } from '@salver/core/rules/time';
 import { useState, type ReactNode } from 'react';
-import { Button, ButtonBar, Card, EmptyState, Icon, InfoLine, joinParts, List, ReadView, Row, space, Text, type Tone } from '@/components/ui';
+import {
+  Button,
+  ButtonBar,
+  Card,
+  EmptyState,
+  Icon,
+  InfoLine,
+  joinParts,
+  List,
+  ReadView,
+  Row,
+  space,
+  Text,
+  type Tone,
+} from '@/components/ui';
 import { useMembership } from '@/contexts/MembershipContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
@@ -26,7 +40,11 @@ export function AuditEntryList({ query, onOpenBatch }: AuditEntryListProps): Rea
   const t = useText();
   // The cursors of the pages after the first, up to the current one.
   const [cursors, setCursors] = useState<number[]>([]);
-  const read = useRead('GET /audit-log', { query: { ...query, cursor: cursors.at(-1) } }, { keep: 'never', throttleMs: 5000 });
+  const read = useRead(
+    'GET /audit-log',
+    { query: { ...query, cursor: cursors.at(-1) } },
+    { keep: 'never', throttleMs: 5000 },
+  );
   return (
     <ReadView read={read}>
       {({ entries, nextCursor }) => (
@@ -35,14 +53,28 @@ export function AuditEntryList({ query, onOpenBatch }: AuditEntryListProps): Rea
           items={entries}
           keyOf={(entry) => String(entry.number)}
           renderItem={(entry) => <AuditEntryCard entry={entry} onOpenBatch={onOpenBatch} />}
-          empty={<EmptyState icon="list" title={t('audit.emptyTitle')} message={t('audit.emptyMessage')} />}
+          empty={
+            <EmptyState
+              icon="list"
+              title={t('audit.emptyTitle')}
+              message={t('audit.emptyMessage')}
+            />
+          }
           footer={
             <ButtonBar>
               {cursors.length > 0 && (
-                <Button label={t('audit.newer')} variant="secondary" onPress={() => setCursors(cursors.slice(0, -1))} />
+                <Button
+                  label={t('audit.newer')}
+                  variant="secondary"
+                  onPress={() => setCursors(cursors.slice(0, -1))}
+                />
               )}
               {nextCursor !== null && (
-                <Button label={t('audit.older')} variant="secondary" onPress={() => setCursors([...cursors, nextCursor])} />
+                <Button
+                  label={t('audit.older')}
+                  variant="secondary"
+                  onPress={() => setCursors([...cursors, nextCursor])}
+                />
               )}
             </ButtonBar>
           }
@@ -52,7 +84,10 @@ export function AuditEntryList({ query, onOpenBatch }: AuditEntryListProps): Rea
   );
 }
 
-function AuditEntryCard({ entry, onOpenBatch }: { entry: AuditLogEntry } & Pick<AuditEntryListProps, 'onOpenBatch'>): ReactNode {
+function AuditEntryCard({
+  entry,
+  onOpenBatch,
+}: { entry: AuditLogEntry } & Pick<AuditEntryListProps, 'onOpenBatch'>): ReactNode {
   const t = useText();
   const format = useFormat();
   const { currency, timeZone } = useMembership().agency;
@@ -79,7 +114,10 @@ function AuditEntryCard({ entry, onOpenBatch }: { entry: AuditLogEntry } & Pick<
       ))}
       {entry.reason !== '' && <InfoLine icon="message-square">{entry.reason}</InfoLine>}
       <Text variant="caption" tone="muted" tabular>
-        {joinParts(`${date}, ${format.time(entry.at, timeZone)}`, t(`audit.categories.${category}`))}
+        {joinParts(
+          `${date}, ${format.time(entry.at, timeZone)}`,
+          t(`audit.categories.${category}`),
+        )}
       </Text>
     </Card>
   );

@@ -25,26 +25,37 @@ function describeChange(
   formatValue: (value: string) => string = String,
 ): string {
   return values
-    .map((value) => (value === undefined || value === '' ? t('common.none') : formatValue(String(value))))
+    .map((value) =>
+      value === undefined || value === '' ? t('common.none') : formatValue(String(value)),
+    )
     .join(' → ');
 }
 
-function describeTimes({ t, format }: TextContext, { inAt, outAt, breakMin, timeZone }: Partial<Facts>): string {
-  const times = [inAt, outAt].map((at) => (at ? format.time(at, String(timeZone)) : '…')).join(' – ');
+function describeTimes(
+  { t, format }: TextContext,
+  { inAt, outAt, breakMin, timeZone }: Partial<Facts>,
+): string {
+  const times = [inAt, outAt]
+    .map((at) => (at ? format.time(at, String(timeZone)) : '…'))
+    .join(' – ');
   return breakMin ? t('audit.details.withBreak', { times, breakMin }) : times;
 }
 
 function describeRate(context: TextContext, facts: Facts): string[] {
   const { t, format, currency } = context;
-  const change = describeChange(context, [facts.previousRate, facts.hourlyRate], (rate) => format.money(rate, currency));
+  const change = describeChange(context, [facts.previousRate, facts.hourlyRate], (rate) =>
+    format.money(rate, currency),
+  );
   if (facts.fromDate === FROM_THE_START) return [change];
   return [change, t('payroll.rates.fromDate', { date: format.date(String(facts.fromDate)) })];
 }
 
 function describePayRules({ t, format }: TextContext, facts: Facts): string {
   const { holidayAddedDate, holidayRemovedDate } = facts;
-  if (holidayAddedDate) return t('audit.details.holidayAdded', { date: format.date(String(holidayAddedDate)) });
-  if (holidayRemovedDate) return t('audit.details.holidayRemoved', { date: format.date(String(holidayRemovedDate)) });
+  if (holidayAddedDate)
+    return t('audit.details.holidayAdded', { date: format.date(String(holidayAddedDate)) });
+  if (holidayRemovedDate)
+    return t('audit.details.holidayRemoved', { date: format.date(String(holidayRemovedDate)) });
   if ('overtimeMultiplier' in facts) return t('audit.details.overtime', facts);
   if ('nightPercent' in facts) return t('audit.details.premiums', facts);
   return t('audit.details.currentTerms');
@@ -60,7 +71,10 @@ function describeSetting(context: TextContext, facts: Facts): string {
   return `${label}: ${describeChange(context, [facts.before, facts.after], formatValue)}`;
 }
 
-function describeFacts({ action, facts, batchSize }: AuditLogEntry, context: TextContext): string[] {
+function describeFacts(
+  { action, facts, batchSize }: AuditLogEntry,
+  context: TextContext,
+): string[] {
   const { t, format, currency } = context;
   const formatMoney = (amount: FactValue): string => format.money(String(amount), currency);
   switch (action) {
@@ -90,15 +104,22 @@ function describeFacts({ action, facts, batchSize }: AuditLogEntry, context: Tex
       return describeRate(context, facts);
     case 'shift_rate_changed':
       // The shifts of a batch may have had different rates.
-      return batchSize > 1 ? [] : [describeChange(context, [facts.before, facts.after], formatMoney)];
+      return batchSize > 1
+        ? []
+        : [describeChange(context, [facts.before, facts.after], formatMoney)];
     case 'pay_rules_changed':
       return [describePayRules(context, facts)];
     case 'adjustment_added':
     case 'adjustment_removed':
-      return [`${t(`payroll.kinds.${facts.type as AdjustmentKind}`)}: ${formatMoney(facts.amount)}`];
+      return [
+        `${t(`payroll.kinds.${facts.type as AdjustmentKind}`)}: ${formatMoney(facts.amount)}`,
+      ];
     case 'period_finalized': {
-      const details = [t('audit.details.payslips', { ...facts, amount: formatMoney(facts.amount) })];
-      if (facts.unapproved) details.push(t('audit.details.unapproved', { count: facts.unapproved }));
+      const details = [
+        t('audit.details.payslips', { ...facts, amount: formatMoney(facts.amount) }),
+      ];
+      if (facts.unapproved)
+        details.push(t('audit.details.unapproved', { count: facts.unapproved }));
       return details;
     }
     case 'period_paid': {
@@ -108,7 +129,11 @@ function describeFacts({ action, facts, batchSize }: AuditLogEntry, context: Tex
     case 'settings_changed':
       return [describeSetting(context, facts)];
     case 'role_changed':
-      return [describeChange(context, [facts.from, facts.to], (role) => t(`common.roles.${role as Role}`))];
+      return [
+        describeChange(context, [facts.from, facts.to], (role) =>
+          t(`common.roles.${role as Role}`),
+        ),
+      ];
     case 'staff_imported':
       return [t('audit.details.imported', facts)];
     default:
@@ -117,7 +142,10 @@ function describeFacts({ action, facts, batchSize }: AuditLogEntry, context: Tex
 }
 
 /** Returns who did what as a sentence, and the values involved as lines of detail. */
-export function describeEntry(entry: AuditLogEntry, context: TextContext): { sentence: string; details: string[] } {
+export function describeEntry(
+  entry: AuditLogEntry,
+  context: TextContext,
+): { sentence: string; details: string[] } {
   const { t, format } = context;
   const { action, batchSize, memberName, shift, period } = entry;
   const key = action === 'rate_changed' && memberName ? 'own_rate_changed' : action;

@@ -30,7 +30,11 @@ export function AttentionList({ attention }: { attention: Attention }): ReactNod
             <MenuRow
               icon="clipboard"
               tone="amber"
-              title={reviewCount > 0 ? t('dashboard.attention.review', { count: reviewCount }) : cleanRowsText}
+              title={
+                reviewCount > 0
+                  ? t('dashboard.attention.review', { count: reviewCount })
+                  : cleanRowsText
+              }
               hint={reviewCount > 0 && cleanCount > 0 ? cleanRowsText : t('timesheets.title')}
               onPress={() => navigate('Timesheets')}
             />
@@ -51,7 +55,11 @@ export function AttentionList({ attention }: { attention: Attention }): ReactNod
   );
 }
 
-function UnfilledShifts({ shifts }: { shifts: Attention['unfilled']['earliestShifts'] }): ReactNode {
+function UnfilledShifts({
+  shifts,
+}: {
+  shifts: Attention['unfilled']['earliestShifts'];
+}): ReactNode {
   const t = useText();
   const format = useFormat();
   const navigate = useNavigate();

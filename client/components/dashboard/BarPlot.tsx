@@ -42,7 +42,12 @@ export function BarPlot({ width, series, labels, ticks, selectedIndex }: BarPlot
     <View style={styles.plot} aria-hidden>
       <Svg width={width} height={PLOT_HEIGHT}>
         {selectedIndex !== undefined && (
-          <Rect x={selectedIndex * slotWidth} width={slotWidth} height={PLOT_HEIGHT} fill={colors.hairline} />
+          <Rect
+            x={selectedIndex * slotWidth}
+            width={slotWidth}
+            height={PLOT_HEIGHT}
+            fill={colors.hairline}
+          />
         )}
         {ticks.map((tick) => (
           <Line

@@ -18,8 +18,16 @@ export function DashboardCharts({ dashboard }: { dashboard: Dashboard }): ReactN
         formatValue={(value) => formatMoney(String(value))}
         series={[
           { label: t('dashboard.approved'), tone: 'blue', getValue: (kpis) => Number(kpis.cost) },
-          { label: t('dashboard.unapproved'), tone: 'amber', getValue: (kpis) => Number(kpis.unapprovedCost) },
-          { label: t('dashboard.scheduled'), tone: 'neutral', getValue: (kpis) => Number(kpis.scheduledCost) },
+          {
+            label: t('dashboard.unapproved'),
+            tone: 'amber',
+            getValue: (kpis) => Number(kpis.unapprovedCost),
+          },
+          {
+            label: t('dashboard.scheduled'),
+            tone: 'neutral',
+            getValue: (kpis) => Number(kpis.scheduledCost),
+          },
         ]}
       />
       <KpiChart
@@ -28,7 +36,11 @@ export function DashboardCharts({ dashboard }: { dashboard: Dashboard }): ReactN
         formatValue={format.number}
         series={[
           { label: t('dashboard.filled'), tone: 'green', getValue: (kpis) => kpis.accepted },
-          { label: t('dashboard.unfilled'), tone: 'neutral', getValue: (kpis) => kpis.headcount - kpis.accepted },
+          {
+            label: t('dashboard.unfilled'),
+            tone: 'neutral',
+            getValue: (kpis) => kpis.headcount - kpis.accepted,
+          },
         ]}
       />
       <KpiChart

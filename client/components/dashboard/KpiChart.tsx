@@ -4,7 +4,17 @@ import { getAxisTicks } from '@salver/core/rules/chartScale';
 import { bucketKpis, getBucketUnit } from '@salver/core/rules/kpis';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, IconButton, Row, size, space, Stack, Text, useTheme, type Tone } from '@/components/ui';
+import {
+  Card,
+  IconButton,
+  Row,
+  size,
+  space,
+  Stack,
+  Text,
+  useTheme,
+  type Tone,
+} from '@/components/ui';
 import { useMembership } from '@/contexts/MembershipContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
@@ -48,7 +58,9 @@ export function KpiChart({ title, dashboard, series, formatValue }: KpiChartProp
   }));
   const barTotals = buckets.map((bucket) => sumOf(series, ({ getValue }) => getValue(bucket)));
   const ticks = getAxisTicks(Math.max(...barTotals));
-  const labels = buckets.map(({ from }) => format.date(from, unit === 'month' ? 'shortMonth' : 'dayMonth'));
+  const labels = buckets.map(({ from }) =>
+    format.date(from, unit === 'month' ? 'shortMonth' : 'dayMonth'),
+  );
 
   return (
     <Card label={title} grow>
@@ -60,7 +72,12 @@ export function KpiChart({ title, dashboard, series, formatValue }: KpiChartProp
           <Text tone={selectedBucket ? 'primary' : 'muted'}>{caption}</Text>
         </Stack>
         {selectedBucket && (
-          <IconButton icon="x" variant="plain" label={t('dashboard.showTotals')} onPress={clearSelection} />
+          <IconButton
+            icon="x"
+            variant="plain"
+            label={t('dashboard.showTotals')}
+            onPress={clearSelection}
+          />
         )}
       </Row>
       <Row wrap align="flex-start">
@@ -81,7 +98,15 @@ export function KpiChart({ title, dashboard, series, formatValue }: KpiChartProp
       <Row align="flex-start" style={styles.chart}>
         <View style={styles.valueAxis} aria-hidden>
           {ticks.map((tick) => (
-            <Text key={tick} variant="caption" tone="muted" align="right" maxFontSizeMultiplier={1.2} tabular style={styles.tickLabel}>
+            <Text
+              key={tick}
+              variant="caption"
+              tone="muted"
+              align="right"
+              maxFontSizeMultiplier={1.2}
+              tabular
+              style={styles.tickLabel}
+            >
               {format.number(tick)}
             </Text>
           ))}
@@ -94,7 +119,9 @@ export function KpiChart({ title, dashboard, series, formatValue }: KpiChartProp
           aria-valuemin={0}
           aria-valuemax={buckets.length - 1}
           aria-valuenow={selectedIndex ?? 0}
-          aria-valuetext={[caption, ...legend.map(({ label, text }) => `${label} ${text}`)].join(', ')}
+          aria-valuetext={[caption, ...legend.map(({ label, text }) => `${label} ${text}`)].join(
+            ', ',
+          )}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={styles.plot}
           {...viewProps}

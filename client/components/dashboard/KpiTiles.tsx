@@ -38,11 +38,19 @@ export function KpiTiles({ dashboard: { totals, today } }: { dashboard: Dashboar
   const format = useFormat();
   const formatMoney = useMoney();
   const coverage = getCoverageRatio(totals);
-  const places = { accepted: format.number(totals.accepted), headcount: format.number(totals.headcount) };
+  const places = {
+    accepted: format.number(totals.accepted),
+    headcount: format.number(totals.headcount),
+  };
   return (
     <Grid columns={{ phone: 2, wide: 4 }}>
       {coverage === null ? (
-        <KpiTile label={t('dashboard.coverage')} value="–" caption={t('dashboard.noShifts')} tone="neutral" />
+        <KpiTile
+          label={t('dashboard.coverage')}
+          value="–"
+          caption={t('dashboard.noShifts')}
+          tone="neutral"
+        />
       ) : (
         <KpiTile
           label={t('dashboard.coverage')}

@@ -3,7 +3,19 @@ import { FROM_THE_START } from '@salver/core/rules/rates';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useRateText } from '@/components/payroll/useRateText';
-import { Button, FormDate, FormMoney, FormSwitch, IconButton, Menu, MenuRow, Sheet, useAction, useConfirm, useSubmit } from '@/components/ui';
+import {
+  Button,
+  FormDate,
+  FormMoney,
+  FormSwitch,
+  IconButton,
+  Menu,
+  MenuRow,
+  Sheet,
+  useAction,
+  useConfirm,
+  useSubmit,
+} from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useSend } from '@/hooks/useSend';
 import { useText } from '@/hooks/useText';
@@ -17,7 +29,12 @@ interface ChargeRateSheetProps {
   onClose(): void;
 }
 
-export function ChargeRateSheet({ clientId, jobTitle, rates, onClose }: ChargeRateSheetProps): ReactNode {
+export function ChargeRateSheet({
+  clientId,
+  jobTitle,
+  rates,
+  onClose,
+}: ChargeRateSheetProps): ReactNode {
   const t = useText();
   const send = useSend();
   const today = useToday();
@@ -43,9 +60,19 @@ export function ChargeRateSheet({ clientId, jobTitle, rates, onClose }: ChargeRa
       dirty={save.dirty}
       footer={<Button label={t('common.save')} onPress={save.run} busy={save.busy} />}
     >
-      <FormMoney control={control} name="hourlyRate" label={t('reports.chargeRates.hourly')} hint={t('reports.chargeRates.hourlyHint')} required />
-      {currentRate && <FormSwitch control={control} name="isCorrection" label={t('payroll.rates.correction')} />}
-      {isDated && <FormDate control={control} name="fromDate" label={t('payroll.rates.start')} required />}
+      <FormMoney
+        control={control}
+        name="hourlyRate"
+        label={t('reports.chargeRates.hourly')}
+        hint={t('reports.chargeRates.hourlyHint')}
+        required
+      />
+      {currentRate && (
+        <FormSwitch control={control} name="isCorrection" label={t('payroll.rates.correction')} />
+      )}
+      {isDated && (
+        <FormDate control={control} name="fromDate" label={t('payroll.rates.start')} required />
+      )}
       <ChargeRateHistory rates={rates} />
     </Sheet>
   );
@@ -73,9 +100,18 @@ function ChargeRateHistory({ rates }: { rates: ChargeRate[] }): ReactNode {
         <MenuRow
           key={id}
           title={formatRate(hourlyRate)}
-          hint={index === 0 ? t('payroll.rates.initial') : t('payroll.rates.fromDate', { date: format.date(fromDate) })}
+          hint={
+            index === 0
+              ? t('payroll.rates.initial')
+              : t('payroll.rates.fromDate', { date: format.date(fromDate) })
+          }
           trailing={
-            <IconButton icon="trash-2" variant="plain" label={`${t('common.remove')}: ${formatRate(hourlyRate)}`} onPress={() => deleteRate.run(id)} />
+            <IconButton
+              icon="trash-2"
+              variant="plain"
+              label={`${t('common.remove')}: ${formatRate(hourlyRate)}`}
+              onPress={() => deleteRate.run(id)}
+            />
           }
         />
       ))}

@@ -45,10 +45,18 @@ export function ChargeRatesCard({ clientId }: { clientId: string }): ReactNode {
         {() => (
           <Menu>
             {jobTitles?.length === 0 && (
-              <MenuRow title={t('reports.chargeRates.addJobTitle')} onPress={() => navigate('JobTitles')} />
+              <MenuRow
+                title={t('reports.chargeRates.addJobTitle')}
+                onPress={() => navigate('JobTitles')}
+              />
             )}
             {jobTitles?.map((jobTitle) => (
-              <MenuRow key={jobTitle.id} title={jobTitle.name} hint={describeCurrentRate(jobTitle.id)} onPress={() => setEditedTitle(jobTitle)} />
+              <MenuRow
+                key={jobTitle.id}
+                title={jobTitle.name}
+                hint={describeCurrentRate(jobTitle.id)}
+                onPress={() => setEditedTitle(jobTitle)}
+              />
             ))}
           </Menu>
         )}

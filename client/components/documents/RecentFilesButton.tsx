@@ -1,7 +1,16 @@
 import type { FileInfo } from '@salver/core/api/routes/files';
 import { FILE_RETENTION_DAYS } from '@salver/core/rules/files';
 import { useEffect, useState, type ReactNode } from 'react';
-import { EmptyState, IconButton, Menu, MenuRow, ReadView, Row, Sheet, useAction } from '@/components/ui';
+import {
+  EmptyState,
+  IconButton,
+  Menu,
+  MenuRow,
+  ReadView,
+  Row,
+  Sheet,
+  useAction,
+} from '@/components/ui';
 import { useAgo } from '@/hooks/useAgo';
 import { useRead } from '@/hooks/useRead';
 import { useSend } from '@/hooks/useSend';
@@ -35,11 +44,19 @@ function RecentFilesSheet({ onClose }: { onClose(): void }): ReactNode {
   }, [hasPendingFile, reload]);
 
   return (
-    <Sheet title={t('reports.files.title')} subtitle={t('reports.files.retention', { days: FILE_RETENTION_DAYS })} onClose={onClose}>
+    <Sheet
+      title={t('reports.files.title')}
+      subtitle={t('reports.files.retention', { days: FILE_RETENTION_DAYS })}
+      onClose={onClose}
+    >
       <ReadView read={read}>
         {({ files }) =>
           files.length === 0 ? (
-            <EmptyState icon="folder" title={t('reports.files.emptyTitle')} message={t('reports.files.emptyMessage')} />
+            <EmptyState
+              icon="folder"
+              title={t('reports.files.emptyTitle')}
+              message={t('reports.files.emptyMessage')}
+            />
           ) : (
             <Menu>
               {files.map((file) => (
@@ -58,7 +75,9 @@ function FileRow({ file }: { file: FileInfo }): ReactNode {
   const send = useSend();
   const formatAge = useAgo();
   const download = useAction(async () => saveFile(await downloadFile(send, file.id)));
-  const deleteFile = useAction(() => send('DELETE /files/:fileId', { params: { fileId: file.id } }));
+  const deleteFile = useAction(() =>
+    send('DELETE /files/:fileId', { params: { fileId: file.id } }),
+  );
   const hints = {
     pending: t('reports.export.progress', { percent: Math.round(file.progress * 100) }),
     ready: download.busy ? t('reports.files.downloading') : formatAge(file.createdAt),
@@ -71,9 +90,18 @@ function FileRow({ file }: { file: FileInfo }): ReactNode {
       trailing={
         <Row gap={0}>
           {file.status === 'ready' && (
-            <IconButton icon="download" label={`${t('common.download')}: ${file.name}`} onPress={download.run} />
+            <IconButton
+              icon="download"
+              label={`${t('common.download')}: ${file.name}`}
+              onPress={download.run}
+            />
           )}
-          <IconButton icon="trash-2" variant="plain" label={`${t('common.delete')}: ${file.name}`} onPress={deleteFile.run} />
+          <IconButton
+            icon="trash-2"
+            variant="plain"
+            label={`${t('common.delete')}: ${file.name}`}
+            onPress={deleteFile.run}
+          />
         </Row>
       }
     />

@@ -2,7 +2,20 @@ import type { StatementLine } from '@salver/core/api/routes/reports';
 import type { DateRange } from '@salver/core/rules/time';
 import { useState, type ReactNode } from 'react';
 import { ChargeRateSheet } from '@/components/documents/ChargeRateSheet';
-import { Banner, Card, EmptyState, joinParts, KeyValue, List, ReadView, space, Table, Text, useLayout, type Column } from '@/components/ui';
+import {
+  Banner,
+  Card,
+  EmptyState,
+  joinParts,
+  KeyValue,
+  List,
+  ReadView,
+  space,
+  Table,
+  Text,
+  useLayout,
+  type Column,
+} from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useMoney } from '@/hooks/useMoney';
 import { useNavigate } from '@/hooks/useNavigate';
@@ -33,7 +46,8 @@ export function ClientStatementView({ clientId, filter }: ClientStatementViewPro
   const openTimesheet = ({ shiftId }: StatementLine): void => navigate('Timesheets', { shiftId });
   const formatRate = ({ charge }: StatementLine): string =>
     charge ? formatMoney(charge.hourlyRate) : t('reports.chargeRates.notSet');
-  const formatAmount = ({ charge }: StatementLine): string => (charge ? formatMoney(charge.amount) : '–');
+  const formatAmount = ({ charge }: StatementLine): string =>
+    charge ? formatMoney(charge.amount) : '–';
   const columns: Column<StatementLine>[] = [
     { title: t('common.date'), render: (line) => format.date(line.date) },
     { title: t('common.event'), flex: 2.4, render: (line) => line.eventName },
@@ -44,12 +58,20 @@ export function ClientStatementView({ clientId, filter }: ClientStatementViewPro
     { title: t('reports.statement.amount'), align: 'right', render: formatAmount },
   ];
   const renderCard = (line: StatementLine): ReactNode => (
-    <Card stripe={line.charge ? 'blue' : 'amber'} gap={space.xs} onPress={() => openTimesheet(line)} grow>
+    <Card
+      stripe={line.charge ? 'blue' : 'amber'}
+      gap={space.xs}
+      onPress={() => openTimesheet(line)}
+      grow
+    >
       <Text variant="title">{line.eventName}</Text>
       <Text variant="caption" tone="muted">
         {joinParts(format.date(line.date), `${line.attendanceCount} × ${line.jobTitle}`)}
       </Text>
-      <KeyValue label={joinParts(format.hours(line.hours), formatRate(line))} value={formatAmount(line)} />
+      <KeyValue
+        label={joinParts(format.hours(line.hours), formatRate(line))}
+        value={formatAmount(line)}
+      />
     </Card>
   );
 
@@ -67,8 +89,13 @@ export function ClientStatementView({ clientId, filter }: ClientStatementViewPro
                 {unratedJobTitles.length > 0 && (
                   <Banner
                     tone="amber"
-                    message={t('reports.statement.unrated', { jobTitles: unratedJobTitles.map(({ name }) => name).join(', ') })}
-                    action={{ label: t('reports.chargeRates.set'), onPress: () => setEditedTitle(unratedJobTitles[0]) }}
+                    message={t('reports.statement.unrated', {
+                      jobTitles: unratedJobTitles.map(({ name }) => name).join(', '),
+                    })}
+                    action={{
+                      label: t('reports.chargeRates.set'),
+                      onPress: () => setEditedTitle(unratedJobTitles[0]),
+                    }}
                   />
                 )}
                 <Text variant="caption" tone="muted">
@@ -76,17 +103,33 @@ export function ClientStatementView({ clientId, filter }: ClientStatementViewPro
                 </Text>
               </>
             ),
-            empty: <EmptyState icon="file-text" title={t('reports.emptyTitle')} message={t('reports.emptyMessage')} />,
+            empty: (
+              <EmptyState
+                icon="file-text"
+                title={t('reports.emptyTitle')}
+                message={t('reports.emptyMessage')}
+              />
+            ),
           };
           return isWide ? (
-            <Table {...listProps} label={t('reports.views.statement')} columns={columns} onRowPress={openTimesheet} />
+            <Table
+              {...listProps}
+              label={t('reports.views.statement')}
+              columns={columns}
+              onRowPress={openTimesheet}
+            />
           ) : (
             <List {...listProps} columns={{ tablet: 2 }} renderItem={renderCard} />
           );
         }}
       </ReadView>
       {editedTitle && (
-        <ChargeRateSheet clientId={clientId} jobTitle={editedTitle} rates={[]} onClose={() => setEditedTitle(undefined)} />
+        <ChargeRateSheet
+          clientId={clientId}
+          jobTitle={editedTitle}
+          rates={[]}
+          onClose={() => setEditedTitle(undefined)}
+        />
       )}
     </>
   );

@@ -32,17 +32,31 @@ export function ReportRowLabel({ row }: { row: ReportRow }): ReactNode {
   );
 }
 
-export function ReportRowCard({ row, onPress }: { row: ReportRow; onPress?(row: ReportRow): void }): ReactNode {
+export function ReportRowCard({
+  row,
+  onPress,
+}: {
+  row: ReportRow;
+  onPress?(row: ReportRow): void;
+}): ReactNode {
   const t = useText();
   const format = useFormat();
   const formatMoney = useMoney();
   const { charged, margin } = row;
   const ratio = getMarginRatio(row);
   return (
-    <Card stripe={margin === null ? 'blue' : getMarginTone(margin)} gap={space.sm} onPress={onPress && (() => onPress(row))} grow>
+    <Card
+      stripe={margin === null ? 'blue' : getMarginTone(margin)}
+      gap={space.sm}
+      onPress={onPress && (() => onPress(row))}
+      grow
+    >
       <ReportRowLabel row={row} />
       <Stack gap={2}>
-        <KeyValue label={joinParts(t('reports.cost'), format.hours(row.hours))} value={formatMoney(row.total)} />
+        <KeyValue
+          label={joinParts(t('reports.cost'), format.hours(row.hours))}
+          value={formatMoney(row.total)}
+        />
         {charged !== null && <KeyValue label={t('reports.charged')} value={formatMoney(charged)} />}
         {margin !== null && (
           <KeyValue

@@ -15,7 +15,11 @@ interface ReportSummaryProps {
 }
 
 /** The totals of a report or statement, and a warning about the rows that they exclude. */
-export function ReportSummary({ totals, unapprovedRowCount, filter }: ReportSummaryProps): ReactNode {
+export function ReportSummary({
+  totals,
+  unapprovedRowCount,
+  filter,
+}: ReportSummaryProps): ReactNode {
   const t = useText();
   const format = useFormat();
   const formatMoney = useMoney();
@@ -29,7 +33,11 @@ export function ReportSummary({ totals, unapprovedRowCount, filter }: ReportSumm
   if (totals.charged !== null && totals.margin !== null) {
     stats.push(
       { label: t('reports.charged'), value: formatMoney(totals.charged) },
-      { label: t('reports.margin'), value: formatMoney(totals.margin), tone: getMarginTone(totals.margin) },
+      {
+        label: t('reports.margin'),
+        value: formatMoney(totals.margin),
+        tone: getMarginTone(totals.margin),
+      },
     );
   }
   return (
@@ -47,7 +55,10 @@ export function ReportSummary({ totals, unapprovedRowCount, filter }: ReportSumm
         <Banner
           tone="amber"
           message={t('reports.unapproved', { count: unapprovedRowCount })}
-          action={{ label: t('reports.review'), onPress: () => navigate('Timesheets', { from, to, eventId }) }}
+          action={{
+            label: t('reports.review'),
+            onPress: () => navigate('Timesheets', { from, to, eventId }),
+          }}
         />
       )}
     </>

@@ -50,7 +50,12 @@ export function ReportView({ filter }: { filter: ReportFilter }): ReactNode {
               <ReportSummary {...{ totals, unapprovedRowCount, filter }} />
               {groupBy !== 'worker' && <ReportNotes totals={totals} />}
               {(rowCount >= MIN_SEARCHABLE_ROWS || searchText !== '') && (
-                <SearchField label={t('common.search')} value={searchText} onChange={setSearchText} maxLength={100} />
+                <SearchField
+                  label={t('common.search')}
+                  value={searchText}
+                  onChange={setSearchText}
+                  maxLength={100}
+                />
               )}
             </>
           ),
@@ -58,13 +63,26 @@ export function ReportView({ filter }: { filter: ReportFilter }): ReactNode {
             rowCount > 0 ? (
               <EmptyState icon="search" title={t('common.noMatches')} />
             ) : (
-              <EmptyState icon="file-text" title={t('reports.emptyTitle')} message={t('reports.emptyMessage')} />
+              <EmptyState
+                icon="file-text"
+                title={t('reports.emptyTitle')}
+                message={t('reports.emptyMessage')}
+              />
             ),
         };
         return isWide ? (
-          <Table {...listProps} label={t(`reports.views.${groupBy}`)} columns={columns} onRowPress={onRowPress} />
+          <Table
+            {...listProps}
+            label={t(`reports.views.${groupBy}`)}
+            columns={columns}
+            onRowPress={onRowPress}
+          />
         ) : (
-          <List {...listProps} columns={{ tablet: 2 }} renderItem={(row) => <ReportRowCard row={row} onPress={onRowPress} />} />
+          <List
+            {...listProps}
+            columns={{ tablet: 2 }}
+            renderItem={(row) => <ReportRowCard row={row} onPress={onRowPress} />}
+          />
         );
       }}
     </ReadView>

@@ -20,7 +20,9 @@ export function StatementClientList({ read, onSelect }: StatementClientListProps
           items={clients}
           keyOf={(client) => client.id}
           columns={{ tablet: 2, wide: 3 }}
-          header={clients.length > 0 && <Text tone="soft">{t('reports.statement.chooseClient')}</Text>}
+          header={
+            clients.length > 0 && <Text tone="soft">{t('reports.statement.chooseClient')}</Text>
+          }
           renderItem={(client) => (
             <Menu>
               <MenuRow icon="briefcase" title={client.name} onPress={() => onSelect(client.id)} />
@@ -31,7 +33,10 @@ export function StatementClientList({ read, onSelect }: StatementClientListProps
               icon="briefcase"
               title={t('reports.statement.noClients')}
               message={t('reports.statement.noClientsMessage')}
-              action={{ label: t('reports.statement.openClients'), onPress: () => navigate('Clients') }}
+              action={{
+                label: t('reports.statement.openClients'),
+                onPress: () => navigate('Clients'),
+              }}
             />
           }
         />

@@ -31,7 +31,10 @@ export function useReportColumns(grouping: ReportGrouping): Column<ReportRow>[] 
     { title: t('common.hours'), render: (row) => format.number(row.hours) },
     { title: t('payroll.kinds.overtime'), render: (row) => format.number(row.overtimeHours) },
   ];
-  const cost: Column<ReportRow> = { title: t('reports.cost'), render: (row) => formatMoney(row.total) };
+  const cost: Column<ReportRow> = {
+    title: t('reports.cost'),
+    render: (row) => formatMoney(row.total),
+  };
   const pay: Column<ReportRow>[] = [
     { title: t('reports.gross'), render: (row) => formatMoney(row.gross) },
     { title: t('reports.bonuses'), render: (row) => formatMoney(row.bonuses) },
@@ -40,7 +43,10 @@ export function useReportColumns(grouping: ReportGrouping): Column<ReportRow>[] 
   ];
   const billing: Column<ReportRow>[] = [
     cost,
-    { title: t('reports.charged'), render: ({ charged }) => (charged === null ? NO_VALUE : formatMoney(charged)) },
+    {
+      title: t('reports.charged'),
+      render: ({ charged }) => (charged === null ? NO_VALUE : formatMoney(charged)),
+    },
     { title: t('reports.margin'), render: renderMargin },
     { title: t('reports.marginPercent'), render: renderMarginRatio },
   ];

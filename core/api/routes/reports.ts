@@ -76,9 +76,11 @@ export const reportRoutes = {
     /** `search` and `limit` select rows, and do not affect `totals`. */
     query: reportFilter.extend({ search: freeText(100).optional(), limit }),
     response: report.extend({
-rowCount: z.number(),
-/** The number of rows that match `search`. */
-matchCount: z.number(), unapprovedRowCount: z.number() }),
+      rowCount: z.number(),
+      /** The number of rows that match `search`. */
+      matchCount: z.number(),
+      unapprovedRowCount: z.number(),
+    }),
   },
   'GET /clients/:clientId/statement': {
     summary: "A client's approved hours at their charge rates, with one line per shift",

@@ -52,8 +52,8 @@ async function loadStatementDocument(
   if (statement.lines.length === 0) throw new Refusal('nothing_to_export');
   // A statement with unpriced hours would undercharge the client.
   if (statement.unratedJobTitles.length > 0) {
-const jobTitles = statement.unratedJobTitles.map(({ name }) => name).join(', ');
-throw new Refusal('charge_rate_missing', { jobTitles });
+    const jobTitles = statement.unratedJobTitles.map(({ name }) => name).join(', ');
+    throw new Refusal('charge_rate_missing', { jobTitles });
   }
   return buildClientStatementDocument(context, statement, request);
 }

@@ -12,7 +12,12 @@ export const reports: Feature = {
       const rows = search
         ? report.rows.filter(({ name, detail }) => matchesSearch(`${name} ${detail}`, search))
         : report.rows;
-      return { ...report, rows: rows.slice(0, limit), rowCount: report.rows.length, matchCount: rows.length };
+      return {
+        ...report,
+        rows: rows.slice(0, limit),
+        rowCount: report.rows.length,
+        matchCount: rows.length,
+      };
     },
     'GET /clients/:clientId/statement': async (scope, { params, query }) => {
       const { lines, ...statement } = await loadClientStatement(scope, { ...query, ...params });
