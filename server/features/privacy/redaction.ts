@@ -79,12 +79,15 @@ export async function redactFreeText({ db }: AgencyScope, pattern: string | null
         where ${column} <> '' and ${column} ~* ${pattern}`.execute(db);
     }
   }
+  // A payslip holds a copy of its adjustment labels, and so does each file rendered from it.
   await sql`
-    update payslips set adjustments = (
-      select jsonb_agg(item || jsonb_build_object(
-        'label', regexp_replace(item ->> 'label', ${pattern}, ${REPLACEMENT}, 'gi')))
-      from jsonb_array_elements(adjustments) as item)
-    where exists (
-      select from jsonb_array_elements(adjustments) as item where item ->> 'label' ~* ${pattern})
-  `.execute(db);
+    with redacted_payslips as (
+      update payslips set adjustments = (
+        select jsonb_agg(item || jsonb_build_object(
+          'label', regexp_replace(item ->> 'label', ${pattern}, ${REPLACEMENT}, 'gi')))
+        from jsonb_array_elements(adjustments) as item)
+      where exists (
+        select from jsonb_array_elements(adjustments) as item where item ->> 'label' ~* ${pattern})
+      returning id)
+    delete from files where payslip_id in (select id from redacted_payslips)`.execute(db);
 }

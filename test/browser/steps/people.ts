@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-const pressButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+export const pressButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true }).click();
 
 /** Completes the Onboarding screen. Each of `skills` must be on the agency's list. */
 export async function completeOnboarding(
