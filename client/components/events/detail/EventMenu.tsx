@@ -1,6 +1,7 @@
 import type { FullEvent } from '@salver/core/api/routes/events';
 import { isWithin } from '@salver/core/rules/time';
 import { useState, type ReactNode } from 'react';
+import { useOpenChat } from '@/components/chat/useOpenChat';
 import { CrewBonusSheet } from '@/components/payroll/CrewBonusSheet';
 import { Menu, MenuRow } from '@/components/ui';
 import { useCan } from '@/contexts/MembershipContext';
@@ -15,6 +16,7 @@ export function EventMenu({ event }: { event: FullEvent }): ReactNode {
   const navigate = useNavigate();
   const today = useToday();
   const isManager = useCan('manage');
+  const { openEventGroup } = useOpenChat();
   const { closeEvent, deleteDraft } = useEventActions(event);
   const [openSheet, setOpenSheet] = useState<'copy' | 'bonus'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -23,6 +25,14 @@ export function EventMenu({ event }: { event: FullEvent }): ReactNode {
   return (
     <>
       <Menu>
+        {status !== 'draft' && (
+          <MenuRow
+            icon="message-circle"
+            tone="green"
+            title={t('events.detail.chat')}
+            onPress={() => openEventGroup(eventId)}
+          />
+        )}
         <MenuRow
           icon="calendar"
           tone="blue"
