@@ -65,6 +65,12 @@ export const WAIVABLE: readonly Obstacle[] = OBSTACLES.filter(
 export const lacking = (wanted: readonly string[], held: readonly string[]): string[] =>
   wanted.filter((name) => !held.includes(name));
 
+/** Whether `worker` has a live offer for another shift that overlaps `shift`. */
+export const hasOtherOffer = (worker: WorkerProfile, shift: ShiftNeeds): boolean =>
+  worker.commitments.some(
+    (other) => !other.booked && other.shiftId !== shift.id && overlaps(other, shift),
+  );
+
 function hasAvailability({ availability }: WorkerProfile): boolean {
   return Object.values(availability).some((windows) => windows.length > 0);
 }

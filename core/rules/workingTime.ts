@@ -42,3 +42,24 @@ export function timeInWeek<Shift extends DatedSpan>(
   }
   return time;
 }
+
+/** A field is null if the advised limit is met, or if the agency has set its own. */
+export interface WorkingTimeWarning {
+  weekHours: number | null;
+  restHours: number | null;
+}
+
+/** Checks `shift` against `ADVISED_LIMITS`. `schedule` is all of the worker's shifts, including it. */
+export function getWorkingTimeWarning(
+  shift: DatedSpan,
+  week: DateRange,
+  schedule: readonly DatedSpan[],
+  limits: WorkingTimeLimits,
+): WorkingTimeWarning | null {
+  const weekHours = timeInWeek(schedule, week) / HOUR;
+  const restHours = Math.min(...schedule.map((other) => restBetween(other, shift))) / HOUR;
+  const isLongWeek = limits.weeklyHoursCap === null && weekHours > ADVISED_LIMITS.weeklyHoursCap;
+  const hasShortRest = limits.minRestHours === null && restHours < ADVISED_LIMITS.minRestHours;
+  if (!isLongWeek && !hasShortRest) return null;
+  return { weekHours: isLongWeek ? weekHours : null, restHours: hasShortRest ? restHours : null };
+}

@@ -1,7 +1,7 @@
 import type { Candidate } from '@salver/core/api/routes/offers';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, CheckMark, Icon, radius, space, Stack, Tap, Text } from '@/components/ui';
+import { Card, CheckMark, Icon, radius, space, Stack, Tap, Text, useLayout } from '@/components/ui';
 import { WorkerSummary } from './WorkerSummary';
 import { useCandidateFormat } from './useCandidateFormat';
 
@@ -17,6 +17,7 @@ export function RankedCard({
   onPress,
 }: CandidateCardProps & { selected: boolean }): ReactNode {
   const candidateFormat = useCandidateFormat();
+  const isPhone = useLayout() === 'phone';
   return (
     <Tap role="checkbox" aria-checked={selected} onPress={onPress} style={styles.tap}>
       <Card selected={selected}>
@@ -25,7 +26,7 @@ export function RankedCard({
           detail={candidateFormat.formatDetail(person)}
           badges={candidateFormat.getBadges(person)}
           score={person.score}
-          showScoreParts
+          scoreParts={isPhone ? 'below' : 'inline'}
           leading={
             <Stack gap={2} align="center" style={styles.rank}>
               <CheckMark checked={selected} />

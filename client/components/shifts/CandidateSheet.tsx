@@ -9,6 +9,7 @@ import type { CandidateSearch } from './useCandidateSearch';
 interface CandidateSheetProps {
   title: string;
   subtitle?: string;
+  emptyTitle?: string;
   read: Read<CandidateReview>;
   search: CandidateSearch;
   onSelect(person: Candidate): void;
@@ -24,6 +25,7 @@ export function CandidateSheet({
   search,
   onSelect,
   header,
+  emptyTitle,
   children,
   ...sheet
 }: CandidateSheetProps): ReactNode {
@@ -54,7 +56,7 @@ export function CandidateSheet({
             empty={
               <EmptyState
                 icon="users"
-                title={t(search.text ? 'common.noMatches' : 'shifts.nobodyElse')}
+                title={search.text ? t('common.noMatches') : (emptyTitle ?? t('shifts.nobodyElse'))}
               />
             }
             onEndReached={hasMore && !read.fetching ? search.loadMore : undefined}

@@ -9,6 +9,7 @@ import {
 import { spanOf } from '@salver/core/rules/time';
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
+import { useOpenChat } from '@/components/chat/useOpenChat';
 import { Menu, MenuRow, Section, ShareLink, Sheet, useAction, useConfirm } from '@/components/ui';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useNow } from '@/hooks/useNow';
@@ -31,6 +32,7 @@ export function CrewMemberSheet({ shift, person, onClose }: CrewMemberSheetProps
   const send = useSend();
   const confirm = useConfirm();
   const navigate = useNavigate();
+  const { openDirect } = useOpenChat();
   const now = useNow();
   const { formatTitle, formatSchedule } = useShiftFormat();
   const [nextSheet, setNextSheet] = useState<'add' | 'replace'>();
@@ -45,7 +47,7 @@ export function CrewMemberSheet({ shift, person, onClose }: CrewMemberSheetProps
     allowsBooking(getStaffingBlocker(shift, now));
   const kind = offered ? 'offer' : 'booking';
 
-  const call = useAction(() => openURL(`tel:${phone}`));
+  const callWorker = useAction(() => openURL(`tel:${phone}`));
   const remove = useAction(async (following: boolean) => {
     const count = following ? person.followingCount + 1 : 1;
     const confirmed = await confirm({
@@ -110,13 +112,21 @@ export function CrewMemberSheet({ shift, person, onClose }: CrewMemberSheetProps
             onPress={() => setNextSheet('replace')}
           />
         )}
+        {person.hasAccount && person.cause !== 'deactivated' && (
+          <MenuRow
+            icon="message-circle"
+            tone="green"
+            title={t('shifts.sendMessage')}
+            onPress={() => openDirect(memberId)}
+          />
+        )}
         {phone ? (
           <MenuRow
             icon="phone"
             tone="blue"
             title={t('shifts.call')}
             hint={phone}
-            onPress={call.run}
+            onPress={callWorker.run}
           />
         ) : null}
         <MenuRow

@@ -2,6 +2,7 @@ import type { ShiftDetail } from '@salver/core/api/routes/offers';
 import { getStaffingBlocker } from '@salver/core/rules/offers';
 import { MINUTE, spanOf } from '@salver/core/rules/time';
 import { useState, type ReactNode } from 'react';
+import { useOpenChat } from '@/components/chat/useOpenChat';
 import { CancelShiftSheet } from '@/components/events/CancelShiftSheet';
 import { EditShiftSheet } from '@/components/events/EditShiftSheet';
 import { Menu, MenuRow } from '@/components/ui';
@@ -12,9 +13,10 @@ import { useText } from '@/hooks/useText';
 export function ShiftMenu({ shift }: Pick<ShiftDetail, 'shift'>): ReactNode {
   const t = useText();
   const navigate = useNavigate();
+  const { openEventGroup } = useOpenChat();
   const now = useNow(MINUTE);
   const [sheet, setSheet] = useState<'edit' | 'cancel'>();
-  const close = (): void => setSheet(undefined);
+  const closeSheet = (): void => setSheet(undefined);
   const { id: shiftId, eventId } = shift;
   const started = !shift.draft && now >= spanOf(shift).start;
   return (
@@ -43,6 +45,14 @@ export function ShiftMenu({ shift }: Pick<ShiftDetail, 'shift'>): ReactNode {
           hint={shift.eventName}
           onPress={() => navigate('Event', { eventId })}
         />
+        {!shift.draft && (
+          <MenuRow
+            icon="message-circle"
+            tone="green"
+            title={t('shifts.eventChat')}
+            onPress={() => openEventGroup(eventId)}
+          />
+        )}
         {!shift.cancelled && (
           <MenuRow
             icon="edit-2"
@@ -60,11 +70,11 @@ export function ShiftMenu({ shift }: Pick<ShiftDetail, 'shift'>): ReactNode {
           />
         )}
       </Menu>
-      {sheet === 'edit' && <EditShiftSheet shiftId={shiftId} onClose={close} />}
+      {sheet === 'edit' && <EditShiftSheet shiftId={shiftId} onClose={closeSheet} />}
       {sheet === 'cancel' && (
         <CancelShiftSheet
           shiftId={shiftId}
-          onClose={close}
+          onClose={closeSheet}
           onDeleted={() => navigate.backTo('Event', { eventId })}
         />
       )}

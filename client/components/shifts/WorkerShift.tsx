@@ -3,7 +3,8 @@ import { getStaffingBlocker } from '@salver/core/rules/offers';
 import { MINUTE } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
 import { ShiftPunchActions } from '@/components/attendance/ShiftPunchActions';
-import { Badge, Banner, Divider } from '@/components/ui';
+import { useOpenChat } from '@/components/chat/useOpenChat';
+import { Badge, Banner, Divider, Menu, MenuRow } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useText } from '@/hooks/useText';
 import { ASSIGNMENT_STATUS_TONES, getAssignmentStatus } from './assignmentStatus';
@@ -51,6 +52,7 @@ export function WorkerShift({
   twoColumns,
 }: WorkerShiftProps): ReactNode {
   const t = useText();
+  const { openEventGroup } = useOpenChat();
   const { assignment, offer, pay } = workerView;
   const isBooked = assignment?.state === 'accepted' && !shift.cancelled;
 
@@ -87,6 +89,16 @@ export function WorkerShift({
       <ShiftPunchActions shiftId={shift.id} />
       {isBooked && <BookingActions shift={shift} assignment={assignment} />}
       {briefing && <BriefingCard briefing={briefing} />}
+      {isBooked && (
+        <Menu>
+          <MenuRow
+            icon="message-circle"
+            tone="green"
+            title={t('shifts.eventChat')}
+            onPress={() => openEventGroup(shift.eventId)}
+          />
+        </Menu>
+      )}
     </DetailColumns>
   );
 }

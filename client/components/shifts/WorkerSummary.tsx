@@ -1,17 +1,7 @@
 import type { Score } from '@salver/core/rules/score';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Avatar,
-  Badge,
-  Row,
-  space,
-  Stack,
-  Text,
-  useLayout,
-  type IconName,
-  type Tone,
-} from '@/components/ui';
+import { Avatar, Badge, Row, space, Stack, Text, type IconName, type Tone } from '@/components/ui';
 import { ScoreBars, ScoreTotal } from './ScoreBars';
 
 export interface WorkerBadge {
@@ -25,7 +15,8 @@ interface WorkerSummaryProps {
   detail: string;
   badges: WorkerBadge[];
   score?: Score;
-  showScoreParts?: boolean;
+  /** Where to show the bars of the score parts. Omitted, only the total is shown. */
+  scoreParts?: 'inline' | 'below';
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -36,12 +27,11 @@ export function WorkerSummary({
   detail,
   badges,
   score,
-  showScoreParts,
+  scoreParts,
   leading,
   trailing,
 }: WorkerSummaryProps): ReactNode {
-  const inOneRow = useLayout() !== 'phone';
-  const bars = showScoreParts && score && <ScoreBars score={score} />;
+  const bars = scoreParts && score && <ScoreBars score={score} />;
   const badgeRow = badges.length > 0 && (
     <Row wrap gap={6}>
       {badges.map((badge) => (
@@ -49,7 +39,7 @@ export function WorkerSummary({
       ))}
     </Row>
   );
-  const stacked = bars && !inOneRow;
+  const stacked = scoreParts === 'below';
   return (
     <Stack>
       <Row gap={space.md}>
@@ -68,7 +58,7 @@ export function WorkerSummary({
           </View>
           {!stacked && badgeRow}
         </Stack>
-        {bars && inOneRow && <View style={styles.bars}>{bars}</View>}
+        {scoreParts === 'inline' && <View style={styles.bars}>{bars}</View>}
         {score && <ScoreTotal score={score} />}
         {trailing}
       </Row>

@@ -68,6 +68,8 @@ export const shifts = {
   shareMessage: 'Can you work this shift? {{title}}, {{schedule}}',
   shareShift: 'Share the link',
   call: 'Call',
+  eventChat: 'Event chat',
+  sendMessage: 'Send a message',
   viewProfile: 'View profile',
   inviteFirst: 'They need an invite before they can answer.',
   remove: {

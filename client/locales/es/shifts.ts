@@ -23,13 +23,13 @@ export const shifts: typeof en = {
   group: {
     booked: 'Asignados',
     offered: 'Ofrecidos',
-    unbooked: 'Trabajó sin reserva',
+    unbooked: 'Trabajaron sin estar asignados',
     notComing: 'No vienen',
   },
   openSlots: 'Plazas libres',
   nobodyAsked: 'Aún no se ha ofrecido a nadie',
   status: {
-    unbooked: 'Sin reserva',
+    unbooked: 'Sin asignar',
     offered: 'Ofrecido',
     accepted: 'Aceptado',
     declined: 'Rechazado',
@@ -70,6 +70,8 @@ export const shifts: typeof en = {
   shareMessage: '¿Puedes hacer este turno? {{title}}, {{schedule}}',
   shareShift: 'Compartir el enlace',
   call: 'Llamar',
+  eventChat: 'Chat del evento',
+  sendMessage: 'Enviar un mensaje',
   viewProfile: 'Ver perfil',
   inviteFirst: 'Necesita una invitación para poder responder.',
   remove: {

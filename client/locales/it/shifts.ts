@@ -23,13 +23,13 @@ export const shifts: typeof en = {
   group: {
     booked: 'Assegnati',
     offered: 'Offerti',
-    unbooked: 'Ha lavorato senza prenotazione',
+    unbooked: 'Hanno lavorato senza assegnazione',
     notComing: 'Non vengono',
   },
   openSlots: 'Posti liberi',
   nobodyAsked: 'Non è ancora stato offerto a nessuno',
   status: {
-    unbooked: 'Non prenotato',
+    unbooked: 'Non assegnato',
     offered: 'Offerto',
     accepted: 'Accettato',
     declined: 'Rifiutato',
@@ -70,6 +70,8 @@ export const shifts: typeof en = {
   shareMessage: 'Puoi fare questo turno? {{title}}, {{schedule}}',
   shareShift: 'Condividi il link',
   call: 'Chiama',
+  eventChat: 'Chat dell’evento',
+  sendMessage: 'Invia un messaggio',
   viewProfile: 'Vedi profilo',
   inviteFirst: 'Serve un invito perché possa rispondere.',
   remove: {

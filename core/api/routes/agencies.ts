@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../../locales/catalogue';
 import { COUNTRIES } from '../../rules/countries';
+import { HIGHEST_LIMITS } from '../../rules/workingTime';
 import { freeText, id, integer, problem, requiredText, timeZone } from '../fields';
 import type { RouteGroup } from '../route';
 import { trackingMode } from './me';
@@ -27,8 +28,8 @@ const agencySettings = agencyBasics.extend({
   checkInRadiusM: integer(20, 5000),
   lateGraceMin: integer(0, 120),
   tracking: trackingMode,
-  minRestHours: z.number().min(1).max(48).nullable(),
-  weeklyHoursCap: z.number().min(1).max(168).nullable(),
+  minRestHours: z.number().min(1).max(HIGHEST_LIMITS.minRestHours).nullable(),
+  weeklyHoursCap: z.number().min(1).max(HIGHEST_LIMITS.weeklyHoursCap).nullable(),
 });
 export type AgencySettings = z.infer<typeof agencySettings>;
 

@@ -7,6 +7,7 @@ import type {
 import { groupBy } from '@salver/core/collections';
 import {
   eligibilityFor,
+  hasOtherOffer,
   lacking,
   OBSTACLES,
   type Eligibility,
@@ -14,7 +15,6 @@ import {
 } from '@salver/core/rules/eligibility';
 import { isOnCrew, openSlots, saidNo } from '@salver/core/rules/offers';
 import { byRank, roundScore, scorerFor, type Scored } from '@salver/core/rules/score';
-import { overlaps } from '@salver/core/rules/time';
 import type { WorkingTimeLimits } from '@salver/core/rules/workingTime';
 import { matchesSearch } from '@salver/core/search';
 import type { RosterWorker } from './roster';
@@ -24,11 +24,6 @@ type Assessed = Scored<RosterWorker> & { obstacles: Obstacle[]; rank: number | n
 
 /** Exact distances from a few venues would give a worker's home away. */
 const DISTANCE_STEP_M = 100;
-
-export const hasOtherOffer = (worker: RosterWorker, shift: Vacancy): boolean =>
-  worker.commitments.some(
-    (held) => !held.booked && held.shiftId !== shift.id && overlaps(held, shift),
-  );
 
 function toCandidate(
   shift: Vacancy,

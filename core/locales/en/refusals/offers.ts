@@ -23,6 +23,13 @@ export const refusals = {
     'This would book {{name}} on two shifts at once on {{clashDate}}. Take them off one first.',
   headcount_below_booked:
     'The shift on {{shiftDate}} has {{accepted}} people booked. Take somebody off before you lower the headcount.',
+  nothing_to_plan:
+    'There are no open slots to plan. Only published shifts that have not ended count.',
+  plan_too_large: 'That is more than {{limit}} shifts. Choose fewer dates.',
+  planner_busy: 'Several plans are already being worked out. Wait for one to finish.',
+  plan_not_ready: 'This plan is not ready.',
+  plan_already_sent: 'The offers of this plan have already been sent.',
+  plan_worker_unavailable: '{{name}} is no longer free for this shift.',
 };
 
-export const problems = {};
+export const problems = { plan_range_too_long: 'Choose a month at most.' };

@@ -25,6 +25,13 @@ export const refusals: typeof en.refusals = {
     '{{name}} tendría dos turnos a la vez el {{clashDate}}. Quítale antes uno de los dos.',
   headcount_below_booked:
     'El turno del {{shiftDate}} tiene {{accepted}} personas asignadas. Quita a alguien antes de reducir las plazas.',
+  nothing_to_plan:
+    'No hay plazas libres que planificar. Solo cuentan los turnos publicados que no han terminado.',
+  plan_too_large: 'Son más de {{limit}} turnos. Elige menos fechas.',
+  planner_busy: 'Ya se están calculando varios planes. Espera a que termine uno.',
+  plan_not_ready: 'Este plan no está listo.',
+  plan_already_sent: 'Las ofertas de este plan ya se han enviado.',
+  plan_worker_unavailable: '{{name}} ya no está libre para este turno.',
 };
 
-export const problems: typeof en.problems = {};
+export const problems: typeof en.problems = { plan_range_too_long: 'Elige un mes como máximo.' };

@@ -26,6 +26,13 @@ export const refusals: typeof en.refusals = {
     '{{name}} avrebbe due turni insieme il {{clashDate}}. Prima togli uno dei due turni.',
   headcount_below_booked:
     'Il turno del {{shiftDate}} ha {{accepted}} persone assegnate. Togli qualcuno prima di ridurre i posti.',
+  nothing_to_plan:
+    'Non ci sono posti liberi da pianificare. Contano solo i turni pubblicati non ancora finiti.',
+  plan_too_large: 'Sono più di {{limit}} turni. Scegli meno date.',
+  planner_busy: 'Ci sono già diversi piani in calcolo. Aspetta che ne finisca uno.',
+  plan_not_ready: 'Questo piano non è pronto.',
+  plan_already_sent: 'Le offerte di questo piano sono già state inviate.',
+  plan_worker_unavailable: '{{name}} non è più disponibile per questo turno.',
 };
 
-export const problems: typeof en.problems = {};
+export const problems: typeof en.problems = { plan_range_too_long: 'Scegli al massimo un mese.' };
