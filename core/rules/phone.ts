@@ -5,8 +5,11 @@ import {
 } from 'libphonenumber-js/max';
 
 /** Voicemail ranges are excluded: Italy's overlap with Spanish numbers that lost their `+`. */
-const isCallable = (phone: PhoneNumber | undefined): boolean =>
-  phone !== undefined && phone.isValid() && phone.getType() !== 'VOICEMAIL';
+function isCallable(phone: PhoneNumber | undefined): boolean {
+  // With the `max` metadata, exactly the valid numbers have a type.
+  const type = phone?.getType();
+  return type !== undefined && type !== 'VOICEMAIL';
+}
 
 /**
  * Converts `text`, as written in `country`, to E.164. Returns undefined if it is not a phone number.

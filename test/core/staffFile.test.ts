@@ -113,6 +113,17 @@ describe('cells', () => {
     'ana@example.com; b@example.com',
   ])('the address in "%s" is found', (cell) => expect(emailIn(cell)).toBe('ana@example.com'));
 
+  test.each([
+    ['1001.0', '1001'],
+    ['1.001000e+03', '1001'],
+    ['1,001E+03', '1001'],
+    ['00123', '00123'],
+    ['12.345', '12.345'],
+    ['1.23457E+12', '1.23457E+12'],
+  ])('the payroll number "%s" is stored as "%s"', (cell, expected) => {
+    expect(parseLines('Name|Payroll', `Ana Gil|${cell}`).people[0].payrollNumber).toBe(expected);
+  });
+
   test('a list is split at any separator, but not inside a word or brackets', () => {
     expect(itemsIn('Camarero/a; barman / chef (meat, fish)\nFood & beverage')).toEqual([
       'Camarero/a',

@@ -77,6 +77,15 @@ describe('reading a file', () => {
     expect(people).toEqual(await parsePeople(buildCsv()));
   });
 
+  test.each(['utf-8', 'windows-1252'])(
+    'an accent after 100 kB of ASCII is decoded from %s',
+    async (encoding) => {
+      const text = `Name;Notes\n${`Ana Gil;${'available at weekends '.repeat(10)}\n`.repeat(500)}José Muñoz;`;
+      const people = await parsePeople(iconv.encode(text, encoding));
+      expect(people.at(-1).name).toBe('José Muñoz');
+    },
+  );
+
   test('a manager can name the encoding of a file from an old Mac', async () => {
     const people = await parsePeople(iconv.encode('Name\rJosé Muñoz', 'macintosh'), {
       encoding: 'macintosh',
@@ -115,6 +124,14 @@ describe('importing', () => {
   test('the preview resolves towns, also beside a postcode and a province', async () => {
     const { people } = await previewStaff(await env.createAgency(), buildCsv());
     expect(people.map(({ homeArea }) => homeArea)).toEqual(['Milano', 'Monza', '']);
+  });
+
+  test('the preview resolves a town in any case, language or punctuation', async () => {
+    const file = 'Name;Town\nAna Gil;MILANO\nBo Li;Milano.\nCy Fox;Milan\nDi Ray;milano (MI)';
+    const { people } = await previewStaff(await env.createAgency(), file);
+    expect(people.map(({ homeArea }) => homeArea)).toEqual(
+      Array(4).fill(expect.stringMatching(/^Milano?$/)),
+    );
   });
 
   test('the preview lists only the skills that the agency lacks', async () => {

@@ -43,6 +43,16 @@ export function digitsRestored(cell: string): string {
   return whole?.replace(/\D/g, '') ?? cell;
 }
 
+/** Converts "1001.0" and "1.001E+03" to "1001". Other punctuation may be part of the identifier. */
+export function parsePayrollNumber(cell: string): string {
+  if (/^\d[.,]\d+E\+\d+$/i.test(cell)) {
+    const value = Number(cell.replace(',', '.'));
+    // Excel rounds the digits of longer numbers away, so those stay visibly as written.
+    if (Number.isInteger(value) && value < 1e11) return String(value);
+  }
+  return cell.replace(/^(\d+)[.,]00?$/, '$1');
+}
+
 /** Whether a spreadsheet rounded the number, as in 3.93331E+11. */
 export const hasLostDigits = (cell: string): boolean =>
   /^[\d.,]+E\+?\d+$/i.test(digitsRestored(cell));

@@ -1,7 +1,15 @@
 import type { Facts, ProblemKey } from '../../api/refusal';
 import { unique } from '../../collections';
 import { PROFILE_LIMITS } from '../profile';
-import { emailIn, hasLostDigits, isBlank, itemsIn, nameIn, phoneIn } from './cells';
+import {
+  emailIn,
+  hasLostDigits,
+  isBlank,
+  itemsIn,
+  nameIn,
+  parsePayrollNumber,
+  phoneIn,
+} from './cells';
 import type { StaffField } from './fields';
 import { languagesIn } from './languages';
 import type { Identity } from './matching';
@@ -23,7 +31,7 @@ export interface RowProblem {
 }
 
 type Cells = (field: StaffField) => string[];
-type Complain = (key: ProblemKey, value: string) => void;
+type ReportProblem = (key: ProblemKey, value: string) => void;
 
 const oneLine = (text: string): string => text.replace(/\n/g, ' ');
 
@@ -54,34 +62,41 @@ function firstOf(
 }
 
 function readDetails(
-  cells: Cells,
+  getCells: Cells,
   country: string,
-  complain: Complain,
+  reportProblem: ReportProblem,
 ): Omit<StaffRow, 'row' | 'name'> {
-  const fitting = (values: string[], longest: number): string[] =>
-    values.filter((value) => value.length <= longest || complain('row_value_too_long', value));
-  const atMost = (values: string[], most: number): string[] => {
-    if (values.length > most) complain('row_value_too_long', values.slice(most).join(', '));
-    return values.slice(0, most);
-  };
-  const spoken = (item: string): string[] => {
+  function limitLength(values: string[], maxLength: number): string[] {
+    for (const value of values) {
+      if (value.length > maxLength) reportProblem('row_value_too_long', value);
+    }
+    return values.filter((value) => value.length <= maxLength);
+  }
+  function limitCount(values: string[], maxCount: number): string[] {
+    const excess = values.slice(maxCount);
+    if (excess.length > 0) reportProblem('row_value_too_long', excess.join(', '));
+    return values.slice(0, maxCount);
+  }
+  function parseLanguages(item: string): string[] {
     const codes = languagesIn(item);
-    if (codes.length === 0) complain('row_unknown_language', item);
+    if (codes.length === 0) reportProblem('row_unknown_language', item);
     return codes;
-  };
-  const skills = fitting(unique(cells('skills').flatMap(itemsIn)), PROFILE_LIMITS.skillName);
-  const languages = atMost(cells('languages').flatMap(itemsIn), PROFILE_LIMITS.languages);
+  }
+
+  const skills = limitLength(unique(getCells('skills').flatMap(itemsIn)), PROFILE_LIMITS.skillName);
+  const languages = limitCount(getCells('languages').flatMap(itemsIn), PROFILE_LIMITS.languages);
+  const [payrollNumber = ''] = limitLength(getCells('payrollNumber'), PROFILE_LIMITS.payrollNumber);
   return {
-    email: firstOf(cells('email'), emailIn, (cell) => complain('row_bad_email', cell)),
+    email: firstOf(getCells('email'), emailIn, (cell) => reportProblem('row_bad_email', cell)),
     phone: firstOf(
-      cells('phone'),
+      getCells('phone'),
       (cell) => phoneIn(cell, country),
-      (cell) => complain(hasLostDigits(cell) ? 'row_rounded_phone' : 'row_bad_phone', cell),
+      (cell) => reportProblem(hasLostDigits(cell) ? 'row_rounded_phone' : 'row_bad_phone', cell),
     ),
-    skills: atMost(skills, PROFILE_LIMITS.skills),
-    languages: unique(languages.flatMap(spoken)),
-    town: oneLine(cells('town')[0] ?? ''),
-    payrollNumber: oneLine(fitting(cells('payrollNumber'), PROFILE_LIMITS.payrollNumber)[0] ?? ''),
+    skills: limitCount(skills, PROFILE_LIMITS.skills),
+    languages: unique(languages.flatMap(parseLanguages)),
+    town: oneLine(getCells('town')[0] ?? ''),
+    payrollNumber: parsePayrollNumber(oneLine(payrollNumber)),
   };
 }
 

@@ -3,20 +3,26 @@ import { staffImportRoutes } from '@salver/core/api/routes/staffImport';
 import { SECOND } from '@salver/core/rules/time';
 import { handle, type Feature } from '../../platform/feature';
 import { runTask } from '../../platform/workerThread';
+import { townsByCountry } from '../places/gazetteer';
 import { applyImport } from './apply';
 import { previewImport } from './plan';
 import type { StaffFile, StaffUpload } from './readStaffFile';
 
-/** Many times what the largest allowed file takes. */
-const LONGEST_READ = 60 * SECOND;
+/** Many times the parse time of the largest allowed file. */
+const PARSE_TIMEOUT = 60 * SECOND;
 
-function readOnThread(upload: StaffUpload): Promise<StaffFile> {
-  const signal = AbortSignal.timeout(LONGEST_READ);
-  return runTask<StaffUpload, StaffFile>('staffFile', upload, { signal }).catch(
-    (error: unknown) => {
-      throw signal.aborted ? new Refusal('unreadable_file') : error;
-    },
-  );
+/** Parses `upload` on a worker thread, while this thread loads the towns on their first use. */
+async function parseUpload(upload: StaffUpload): Promise<StaffFile> {
+  const signal = AbortSignal.timeout(PARSE_TIMEOUT);
+  try {
+    const [file] = await Promise.all([
+      runTask<StaffUpload, StaffFile>('staffFile', upload, { signal }),
+      townsByCountry(),
+    ]);
+    return file;
+  } catch (error) {
+    throw signal.aborted ? new Refusal('unreadable_file') : error;
+  }
 }
 
 // Each handler leaves its first transaction, so that no connection is held while the file is read.
@@ -25,13 +31,13 @@ export const staffImport: Feature = {
     'POST /staff-import/preview':
       async ({ agency }, { query, body }) =>
       async ({ inAgency }) => {
-        const file = await readOnThread({ ...query, bytes: body, country: agency.country });
+        const file = await parseUpload({ ...query, bytes: body, country: agency.country });
         return inAgency(agency.id, (scope) => previewImport(scope, file));
       },
     'POST /staff-import':
       async ({ agency, member }, { query, body }) =>
       async ({ inAgency }) => {
-        const file = await readOnThread({ ...query, bytes: body, country: agency.country });
+        const file = await parseUpload({ ...query, bytes: body, country: agency.country });
         return inAgency(agency.id, (scope) =>
           applyImport(Object.assign(scope, { member }), file, query),
         );

@@ -9,9 +9,17 @@ import Papa from 'papaparse';
 /** Blank lines included. */
 const MAX_LINE_COUNT = 100_000;
 
+const SAMPLE_RADIUS_BYTES = 32 * 1024;
+
+/** Returns the bytes around the first non-ASCII one. chardet takes seconds on a whole large file. */
+function getEncodingSample(bytes: Uint8Array): Uint8Array {
+  const index = bytes.findIndex((byte) => byte > 0x7f);
+  return bytes.subarray(Math.max(0, index - SAMPLE_RADIUS_BYTES), index + SAMPLE_RADIUS_BYTES);
+}
+
 /** Parses CSV bytes. Blank lines are kept, so that row indexes match a spreadsheet's. */
 export function parseCsv(bytes: Uint8Array, encodingOverride?: LegacyEncoding): string[][] {
-  const encoding = encodingOverride ?? detect(bytes) ?? '';
+  const encoding = encodingOverride ?? detect(getEncodingSample(bytes)) ?? '';
   if (!iconv.encodingExists(encoding)) throw new Refusal('unreadable_file');
   // Excel takes a first line of "sep=;" as an instruction, and does not count it as a row.
   const text = iconv.decode(Buffer.from(bytes), encoding).replace(/^"?sep=."?\r?\n/, '');
