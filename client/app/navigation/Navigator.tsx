@@ -16,7 +16,7 @@ import type { WritableObservable } from '@/services/observable';
 import {
   addressOf,
   NOT_FOUND_ROUTE,
-  onwardPath,
+  getNextPath,
   pathOf,
   pathOfUrl,
   stateOf,
@@ -106,7 +106,7 @@ export function Navigator({ destination, isForOtherAgency }: NavigatorProps): Re
     [dark, colors],
   );
   const remember = (): void =>
-    destination.set(onwardPath(navigationRef.getRootState() ?? initialState, site));
+    destination.set(getNextPath(navigationRef.getRootState() ?? initialState, site));
 
   return (
     <NavigationContainer

@@ -76,9 +76,13 @@ export function pathOf(state: InitialState, site: SiteMap): string {
   return screenUrl(name as ScreenName, Object.fromEntries(values));
 }
 
-/** Where to go once this gate is passed. An invite is seen on both sides of signing in. */
-export function onwardPath(state: InitialState, site: SiteMap): string {
-  if (site.gate === 'SignIn' && findFocusedRoute(state)?.name === 'Join')
-    return pathOf(state, site);
+/**
+ * Returns the path at which the next navigator starts. Join stays open across sign-in, and MyData
+ * across the deactivation or reactivation that a deletion request causes.
+ */
+export function getNextPath(state: InitialState, site: SiteMap): string {
+  const focusedName = findFocusedRoute(state)?.name;
+  const isJoining = site.gate === 'SignIn' && focusedName === 'Join';
+  if (isJoining || focusedName === 'MyData') return pathOf(state, site);
   return (state.routes[0]?.params as Query | undefined)?.next ?? HOME_PATH;
 }

@@ -8,7 +8,6 @@ import {
   Banner,
   Button,
   EmptyState,
-  IconButton,
   Menu,
   MenuRow,
   ReadView,
@@ -43,8 +42,9 @@ export default function TeamScreen(): ReactNode {
       toolbar={<TeamFilters filter={filter} onChange={setFilter} />}
       actions={
         isManager && (
-          <IconButton
-            icon="send"
+          <Button
+            variant="text"
+            compact
             label={t('people.team.invite')}
             onPress={() => navigate('Invites')}
           />

@@ -2,6 +2,7 @@ import type { Person } from '@salver/core/api/routes/people';
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { PersonalInviteSheet } from '@/components/access/PersonalInviteSheet';
+import { useOpenChat } from '@/components/chat/useOpenChat';
 import {
   Avatar,
   Badge,
@@ -22,9 +23,11 @@ import { MemberBadge } from './MemberBadge';
 
 export function PersonHeader({ person }: { person: Person }): ReactNode {
   const t = useText();
+  const chat = useOpenChat();
   const isSelf = useMembership().member.id === person.id;
   const isActive = person.state === 'active';
   const canInvite = useCan('manage') && isActive && !person.signedIn;
+  const canMessage = !isSelf && isActive && person.signedIn;
   const canCall = !isSelf && person.phone !== '';
   const [isInviting, setIsInviting] = useState(false);
   const call = useAction(() => openURL(`tel:${person.phone.replace(/\s/g, '')}`));
@@ -53,7 +56,7 @@ export function PersonHeader({ person }: { person: Person }): ReactNode {
           )}
         </InfoLine>
       </Stack>
-      {(canInvite || canCall) && (
+      {(canInvite || canMessage || canCall) && (
         <ButtonBar>
           {canInvite && (
             <Button
@@ -61,6 +64,16 @@ export function PersonHeader({ person }: { person: Person }): ReactNode {
               icon="send"
               compact
               onPress={() => setIsInviting(true)}
+            />
+          )}
+          {canMessage && (
+            <Button
+              label={t('people.person.message')}
+              icon="message-circle"
+              variant="tinted"
+              compact
+              busy={chat.busy}
+              onPress={() => chat.openDirect(person.id)}
             />
           )}
           {canCall && (

@@ -108,8 +108,7 @@ function PeopleList({ preview, header }: PreviewListProps): ReactNode {
         {
           title: t('common.name'),
           flex: 3,
-          render: (person) =>
-            joinParts(person.name, person.inTeam && t('staffImport.review.existing')),
+          render: (person) => <PersonName person={person} />,
         },
         { title: t('staffImport.fields.email'), flex: 4, render: (person) => person.email },
         { title: t('staffImport.fields.phone'), width: 140, render: (person) => person.phone },
@@ -131,6 +130,20 @@ function PeopleList({ preview, header }: PreviewListProps): ReactNode {
         },
       ]}
     />
+  );
+}
+
+function PersonName({ person }: { person: PreviewPerson }): ReactNode {
+  const t = useText();
+  return (
+    <>
+      <Text weight="600">{person.name}</Text>
+      {person.inTeam && (
+        <Text variant="caption" tone="muted">
+          {t('staffImport.review.existing')}
+        </Text>
+      )}
+    </>
   );
 }
 
