@@ -1,3 +1,5 @@
+import { readSheet } from 'read-excel-file/node';
+import { createPayAgency } from '../support/payroll';
 import {
   addBonus,
   approveTimesheetRow,
@@ -11,8 +13,6 @@ import {
   startPayPeriod,
 } from './steps/payroll';
 import { expect, test } from './support/fixtures';
-import { readSheet } from 'read-excel-file/node';
-import { createPayAgency } from '../support/payroll';
 
 test('Acceptance 8: 10 hours at 15.00 with overtime and a 20.00 bonus pay 185.00', async ({
   env,

@@ -1,13 +1,7 @@
 import { FAR_AWAY } from '../support/agency';
-import { createPayAgency } from '../support/payroll';
+import { AUTO_CLOSED, createPayAgency } from '../support/payroll';
 import { getWorkerItem, openTimesheetRow } from './steps/payroll';
 import { expect, test } from './support/fixtures';
-
-const AUTO_CLOSED = {
-  checkOutAt: '2027-05-07T23:00:00Z',
-  outAutomatic: true,
-  flags: ['auto_closed'],
-};
 
 test('a manager approves the clean rows together, then steps through the flagged ones', async ({
   env,

@@ -1,5 +1,12 @@
 export const MAY = { from: '2027-05-01', to: '2027-05-31' };
-export const JUNE_FIRST = '2027-06-01T08:00:00Z';
+const JUNE_FIRST = '2027-06-01T08:00:00Z';
+
+/** The attendance values of the default shift after auto-close. */
+export const AUTO_CLOSED = {
+  checkOutAt: '2027-05-07T23:00:00Z',
+  outAutomatic: true,
+  flags: ['auto_closed'],
+};
 
 /** Creates a pay period, and returns the manager's API calls for it. */
 export async function createPayPeriod(manager, range = MAY) {
@@ -24,12 +31,12 @@ export async function createPayPeriod(manager, range = MAY) {
 }
 
 /** Sets the clock to 1 June 2027, and creates an agency with one worker and a Waiter at 14.00. */
-export async function createPayAgency(env, { agency: agencyValues, jobTitle: titleValues } = {}) {
+export async function createPayAgency(env) {
   env.clock.set(JUNE_FIRST);
-  const agency = await env.createAgency(agencyValues);
+  const agency = await env.createAgency();
   const { manager } = agency;
   const defaultWorker = await agency.createWorker();
-  const jobTitle = await agency.createJobTitle(titleValues);
+  const jobTitle = await agency.createJobTitle();
 
   return {
     agency,

@@ -27,13 +27,32 @@ async function saveDecision(
   reason = '',
 ): Promise<void> {
   await updateRows(scope, rows, { claim: decision, flags: removeFlag('claim') });
-  const queriedRows = rows.filter(({ issues }) => issues.includes('queried'));
-  await updateRows(scope, queriedRows, { flags: removeFlag('queried'), queryAnswer: reason });
   await recordAudit(
     scope,
     rows.map((row) => buildAuditEntry(`claim_${decision}`, row, reason)),
   );
   await notifyWorkers(scope, `claim_${decision}`, rows);
+}
+
+/** Leaves nothing to review on the row. `reason` answers an open query. */
+async function closeRejectedRow(
+  scope: MemberScope,
+  row: TimesheetRow,
+  reason: string,
+): Promise<void> {
+  // Closing the row stops location tracking and lets the worker check in elsewhere.
+  if (row.outAt === null) {
+    await updateRows(scope, [row], {
+      status: 'closed',
+      checkOutAt: sql`greatest(check_in_at, ${toIso(Math.min(scope.now, autoCloseAt(row)))})`,
+      outAutomatic: true,
+      flags: sql`flags || '{auto_closed}'`,
+    });
+  }
+  if (row.issues.includes('queried')) {
+    await updateRows(scope, [row], { flags: removeFlag('queried'), queryAnswer: reason });
+  }
+  await updateRows(scope, [row], { flags: removeFlag('conflict') });
 }
 
 export async function settleClaim(
@@ -45,15 +64,7 @@ export async function settleClaim(
   const reversesRejection = row.claim === 'rejected' && decision === 'accepted';
   if (row.claim !== 'pending' && !reversesRejection) throw new Refusal('already_settled');
 
-  // Closing the row stops location tracking and lets the worker check in elsewhere.
-  if (decision === 'rejected' && row.outAt === null) {
-    await updateRows(scope, [row], {
-      status: 'closed',
-      checkOutAt: sql`greatest(check_in_at, ${toIso(Math.min(scope.now, autoCloseAt(row)))})`,
-      outAutomatic: true,
-      flags: sql`flags || '{auto_closed}'`,
-    });
-  }
+  if (decision === 'rejected') await closeRejectedRow(scope, row, reason);
   await saveDecision(scope, [row], decision, reason);
 }
 
