@@ -176,7 +176,8 @@ begin
 end $$;
 
 -- A late punch may still add an unapproved row or a flag: neither changes what was paid.
-create trigger pay_lock_on_insert before insert on attendances for each row
+-- A punch is an upsert, and a BEFORE INSERT trigger would also fire when it updates an approved row.
+create trigger pay_lock_on_insert after insert on attendances for each row
   when (new.status = 'approved') execute function guard_attendance_pay();
 create trigger pay_lock_on_delete before delete on attendances for each row
   when (old.status = 'approved') execute function guard_attendance_pay();

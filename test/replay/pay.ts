@@ -90,7 +90,9 @@ export async function replayPayCase(env, payCase) {
     await period.addAdjustment(workers.get(worker), amount, { type });
   }
   await period.finalize();
-  return { payslips: await readPayslips(manager, period.id) };
+  // A period with no lines has no workbook to export.
+  const { lines } = await period.getPayroll();
+  return { payslips: lines.length > 0 ? await readPayslips(manager, period.id) : [] };
 }
 
 export async function replay(file) {

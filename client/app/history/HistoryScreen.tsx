@@ -1,5 +1,6 @@
 import type { HistoryRow, YearHistory } from '@salver/core/api/routes/history';
 import { useState, type ReactNode } from 'react';
+import { RecentFilesButton } from '@/components/documents/RecentFilesButton';
 import { EarningsSummary } from '@/components/history/EarningsSummary';
 import { OwnRowSheet } from '@/components/history/OwnRowSheet';
 import { PayslipCard } from '@/components/history/PayslipCard';
@@ -119,7 +120,13 @@ export default function HistoryScreen(): ReactNode {
   );
 
   return (
-    <Screen fill title={t('history.heading')} read={read} toolbar={toolbar}>
+    <Screen
+      fill
+      title={t('history.heading')}
+      read={read}
+      actions={<RecentFilesButton />}
+      toolbar={toolbar}
+    >
       <ReadView read={read}>{renderList}</ReadView>
       {openRow && <OwnRowSheet row={openRow} onClose={() => setParams({ shiftId: undefined })} />}
     </Screen>

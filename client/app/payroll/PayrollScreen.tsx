@@ -1,13 +1,15 @@
 import type { PayPeriod } from '@salver/core/api/routes/payShapes';
 import { matchesSearch } from '@salver/core/search';
 import { useEffect, useState, type ReactNode } from 'react';
+import { RecentFilesButton } from '@/components/documents/RecentFilesButton';
 import { PayrollLines } from '@/components/payroll/PayrollLines';
 import { PeriodChips } from '@/components/payroll/PeriodChips';
 import { PeriodDatesSheet } from '@/components/payroll/PeriodDatesSheet';
 import { PeriodOverview } from '@/components/payroll/PeriodOverview';
 import { UnpaidWorkBanner } from '@/components/payroll/UnpaidWorkBanner';
 import { usePeriodName } from '@/components/payroll/usePeriodName';
-import { EmptyState, ReadView, Row, Screen, SearchField, Stack, useLayout } from '@/components/ui';
+import { WideToolbar } from '@/components/payroll/WideToolbar';
+import { EmptyState, ReadView, Screen, SearchField, useLayout } from '@/components/ui';
 import { useParams, useSetParams } from '@/hooks/useParams';
 import { useRead } from '@/hooks/useRead';
 import { useText } from '@/hooks/useText';
@@ -46,23 +48,28 @@ export default function PayrollScreen(): ReactNode {
   const searchField = (
     <SearchField label={t('payroll.search')} value={search} onChange={setSearch} />
   );
-  const toolbar = proposed && periods.length > 0 && (
-    <Row>
-      <Stack grow>
-        <PeriodChips
-          periods={periods}
-          proposed={proposed}
-          selectedId={periodId}
-          onSelect={selectPeriod}
-          onCreate={() => setIsCreating(true)}
-        />
-      </Stack>
-      {isWide && searchField}
-    </Row>
+  const periodChips = proposed && periods.length > 0 && (
+    <PeriodChips
+      periods={periods}
+      proposed={proposed}
+      selectedId={periodId}
+      onSelect={selectPeriod}
+      onCreate={() => setIsCreating(true)}
+    />
+  );
+  const toolbar = isWide ? (
+    <WideToolbar searchField={searchField}>{periodChips}</WideToolbar>
+  ) : (
+    periodChips
   );
 
   return (
-    <Screen fill read={periodId ? payrollRead : periodsRead} toolbar={toolbar}>
+    <Screen
+      fill
+      read={periodId ? payrollRead : periodsRead}
+      actions={<RecentFilesButton />}
+      toolbar={periodChips && toolbar}
+    >
       {periodId ? (
         <ReadView read={payrollRead}>
           {(payroll) => (

@@ -1,6 +1,7 @@
 import type { TimesheetPage } from '@salver/core/api/routes/timesheets';
 import { MAX_TIMESHEET_ROWS } from '@salver/core/rules/timesheets';
 import { useState, type ReactNode } from 'react';
+import { WideToolbar } from '@/components/payroll/WideToolbar';
 import { AddRowSheet } from '@/components/timesheets/AddRowSheet';
 import { ApproveCleanButton, SelectionActions } from '@/components/timesheets/BulkActions';
 import { ReviewSheet } from '@/components/timesheets/ReviewSheet';
@@ -13,13 +14,10 @@ import {
   EmptyState,
   IconButton,
   ReadView,
-  Row,
   Screen,
   SearchField,
-  Stack,
   StatStrip,
   joinParts,
-  space,
   useLayout,
   type Stat,
 } from '@/components/ui';
@@ -102,12 +100,9 @@ export default function TimesheetsScreen(): ReactNode {
     />
   );
   const toolbar = isWide ? (
-    <Row gap={space.lg}>
-      <Stack grow>
-        <ScopeFilters filter={filter} />
-      </Stack>
-      {searchField}
-    </Row>
+    <WideToolbar searchField={searchField}>
+      <ScopeFilters filter={filter} />
+    </WideToolbar>
   ) : (
     <>
       {searchField}

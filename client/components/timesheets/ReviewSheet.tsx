@@ -10,15 +10,20 @@ interface ReviewSheetProps {
   rows: readonly TimesheetRow[];
 }
 
+/** The ids of the rows in review, starting at `firstId` and wrapping around. */
+function buildReviewQueue(rows: readonly TimesheetRow[], firstId: string): string[] {
+  const ids = rows.filter(({ state }) => state === 'review').map((row) => row.assignmentId);
+  const startIndex = Math.max(0, ids.indexOf(firstId));
+  return [...ids.slice(startIndex), ...ids.slice(0, startIndex)];
+}
+
 /** The Timesheets screen's row sheet. From a row in review it steps through the others. */
 export function ReviewSheet({ assignmentId, rows }: ReviewSheetProps): ReactNode {
   const t = useText();
   const setParams = useSetParams();
   const isShiftView = Boolean(useParams('Timesheets').shiftId);
   // Captured on open, because the list reorders after each decision.
-  const [queue] = useState(() =>
-    rows.filter(({ state }) => state === 'review').map((row) => row.assignmentId),
-  );
+  const [queue] = useState(() => buildReviewQueue(rows, assignmentId));
   const index = queue.indexOf(assignmentId);
   const isQueued = index >= 0;
   const previousId = queue[index - 1];

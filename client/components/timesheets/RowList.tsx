@@ -71,9 +71,22 @@ export function RowList({ rows, selection, onRowPress, ...listProps }: RowListPr
     );
   }
 
+  const selectableKeys = rows.filter(canSelect).map(getKey);
   return (
     <List
       {...listProps}
+      header={
+        <>
+          {listProps.header}
+          {selection && selectableKeys.length > 1 && (
+            <Checkbox
+              label={t('common.selectAll')}
+              value={selection.keys.length === selectableKeys.length}
+              onChange={(isChecked) => selection.onChange(isChecked ? selectableKeys : [])}
+            />
+          )}
+        </>
+      }
       items={rows}
       keyOf={getKey}
       columns={{ tablet: 2 }}
@@ -94,12 +107,14 @@ export function RowList({ rows, selection, onRowPress, ...listProps }: RowListPr
 function TwoLineCell({ text, caption }: { text: string; caption: string }): ReactNode {
   return (
     <Stack gap={0}>
-      <Text numberOfLines={1} tabular>
+      <Text numberOfLines={2} tabular>
         {text}
       </Text>
-      <Text variant="caption" tone="muted" numberOfLines={2} tabular>
-        {caption}
-      </Text>
+      {caption ? (
+        <Text variant="caption" tone="muted" numberOfLines={2} tabular>
+          {caption}
+        </Text>
+      ) : null}
     </Stack>
   );
 }
@@ -133,7 +148,18 @@ function useRowColumns(): Column<TimesheetRow>[] {
         />
       ),
     },
-    { title: t('timesheets.worked'), flex: 4, render: formatTimes },
+    {
+      title: t('timesheets.worked'),
+      flex: 4,
+      render: (row) => (
+        <TwoLineCell
+          text={formatTimes({ ...row, breakMin: 0 })}
+          caption={
+            row.inAt && row.breakMin > 0 ? t('timesheets.breakOf', { minutes: row.breakMin }) : ''
+          }
+        />
+      ),
+    },
     { title: t('common.hours'), width: 72, align: 'right', render: formatHours },
     { title: t('common.status'), flex: 6, render: (row) => <RowBadges row={row} /> },
   ];
