@@ -14,9 +14,9 @@ import { useParams, useSetParams } from '@/hooks/useParams';
 import { useRead } from '@/hooks/useRead';
 import { useText } from '@/hooks/useText';
 
-/** The oldest period that is not paid, or else the latest. `periods` is latest first. */
+/** The oldest open period, or else the latest. `periods` is latest first. */
 function getDefaultPeriod(periods: readonly PayPeriod[]): PayPeriod | undefined {
-  return periods.filter(({ status }) => status !== 'paid').pop() ?? periods[0];
+  return periods.filter(({ status }) => status === 'open').pop() ?? periods[0];
 }
 
 export default function PayrollScreen(): ReactNode {

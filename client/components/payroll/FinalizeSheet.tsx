@@ -1,5 +1,5 @@
 import type { PeriodPayroll } from '@salver/core/api/routes/payroll';
-import type { PayPeriod } from '@salver/core/api/routes/payShapes';
+import type { TimesheetRow } from '@salver/core/api/routes/timesheets';
 import type { ReactNode } from 'react';
 import { RowBadges } from '@/components/timesheets/RowBadges';
 import {
@@ -43,6 +43,13 @@ export function FinalizeSheet({
   const toast = useToast();
   const hasEnded = period.to < useToday();
   const hasUnapproved = unapprovedRows > 0;
+  const query = { from: period.from, to: period.to };
+  const rows = useRead('GET /timesheets', { query }, { keep: 'never' }).data?.rows ?? [];
+  const listedRows = rows
+    .filter((row) => !row.approved && row.state !== 'absent')
+    .slice(0, LISTED_ROW_COUNT);
+  const hasOpenDisputes = rows.some((row) => row.approved && row.state === 'review');
+
   const finalize = useAction(async () => {
     await send('POST /pay-periods/:periodId/finalize', {
       params: { periodId: period.id },
@@ -69,7 +76,16 @@ export function FinalizeSheet({
       onClose={onClose}
       footer={footer}
     >
-      {hasUnapproved && <UnapprovedRows period={period} count={unapprovedRows} />}
+      {hasUnapproved && <UnapprovedRows rows={listedRows} count={unapprovedRows} />}
+      {hasOpenDisputes && (
+        <Banner
+          tone="amber"
+          message={t('payroll.finalize.openDisputes')}
+          action={
+            hasUnapproved ? undefined : { label: t('payroll.review'), onPress: onReviewTimesheets }
+          }
+        />
+      )}
       {!hasEnded && <Banner tone="amber" message={t('payroll.finalize.notEnded')} />}
       <Card>
         <KeyValue label={t('payroll.payslips')} value={lines.length} />
@@ -81,13 +97,9 @@ export function FinalizeSheet({
   );
 }
 
-function UnapprovedRows({ period, count }: { period: PayPeriod; count: number }): ReactNode {
+function UnapprovedRows({ rows, count }: { rows: TimesheetRow[]; count: number }): ReactNode {
   const t = useText();
   const format = useFormat();
-  const query = { from: period.from, to: period.to };
-  const rows = (useRead('GET /timesheets', { query }, { keep: 'never' }).data?.rows ?? [])
-    .filter((row) => !row.approved && row.state !== 'absent')
-    .slice(0, LISTED_ROW_COUNT);
   return (
     <Stack>
       <Banner tone="amber" message={t('refusals.rows_unapproved', { count })} />

@@ -1,6 +1,6 @@
 import type { JobTitle } from '@salver/core/api/routes/jobTitles';
 import { DEFAULT_OVERTIME, FROM_THE_START } from '@salver/core/rules/rates';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
   Button,
@@ -35,20 +35,26 @@ export function JobTitleSheet({ jobTitle, onCreated, onClose }: JobTitleSheetPro
   const toast = useToast();
   const today = useToday();
   const pay = jobTitle?.pay;
+  const currentRate = pay?.hourlyRate ?? '';
   const overtime = pay ?? DEFAULT_OVERTIME;
   const form = useForm({
     defaultValues: {
       name: jobTitle?.name ?? '',
-      hourlyRate: pay?.hourlyRate ?? '',
+      hourlyRate: currentRate,
       rateChange: 'dated',
       fromDate: today,
       overtimeMultiplier: overtime.overtimeMultiplier,
       dailyHoursBeforeOvertime: String(overtime.dailyHoursBeforeOvertime),
     },
   });
-  const { control } = form;
+  const { control, resetField } = form;
+  // Removing a rate from the history below can change the current one.
+  useEffect(() => {
+    resetField('hourlyRate', { defaultValue: currentRate });
+  }, [resetField, currentRate]);
+
   const [typedRate, rateChange] = useWatch({ control, name: ['hourlyRate', 'rateChange'] });
-  const isRateChanged = Boolean(pay) && Number(typedRate) !== Number(pay?.hourlyRate);
+  const isRateChanged = Boolean(pay) && Number(typedRate) !== Number(currentRate);
   const currentRateDate =
     pay?.rates.filter((rate) => rate.fromDate <= today).pop()?.fromDate ?? FROM_THE_START;
 

@@ -127,6 +127,7 @@ export const payroll = {
       'Each worker gets their payslip. Hours, bonuses and vouchers are locked until you reopen the period.',
     notEnded:
       'This period has not ended. To pay later work on its dates, you would have to reopen it.',
+    openDisputes: 'Some approved rows still have a query or a conflict to settle.',
     moreRows: 'and {{count}} more',
     toast: 'Period finalized. Workers can see their payslips.',
   },

@@ -129,6 +129,7 @@ export const payroll: typeof en = {
       'Cada trabajador recibe su nómina. Las horas, bonificaciones y vales quedan bloqueados hasta que reabras el periodo.',
     notEnded:
       'Este periodo no ha terminado. Para pagar trabajo posterior en sus fechas, tendrías que reabrirlo.',
+    openDisputes: 'Algunas filas aprobadas aún tienen una consulta o un conflicto por resolver.',
     moreRows: 'y {{count}} más',
     toast: 'Periodo cerrado. Los trabajadores ya ven sus nóminas.',
   },

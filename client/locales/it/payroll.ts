@@ -130,6 +130,8 @@ export const payroll: typeof en = {
       'Ogni lavoratore riceve il cedolino. Ore, bonus e buoni restano bloccati finché non riapri il periodo.',
     notEnded:
       'Questo periodo non è finito. Per pagare altro lavoro in queste date dovrai riaprirlo.',
+    openDisputes:
+      'Alcune righe approvate hanno ancora una segnalazione o un conflitto da risolvere.',
     moreRows: 'e altre {{count}}',
     toast: 'Periodo chiuso. I lavoratori possono vedere i cedolini.',
   },
