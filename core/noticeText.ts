@@ -46,6 +46,9 @@ export function noticePath(
 ): string {
   if (facts.payslipId)
     return screenUrl('Payslip', { payslipId: String(facts.payslipId), ...query });
+  if (facts.conversationId) {
+    return screenUrl('Conversation', { conversationId: String(facts.conversationId), ...query });
+  }
   if (!shift) {
     return about
       ? screenUrl('Person', { memberId: about.id, ...query })

@@ -32,5 +32,7 @@ export const NOTICE_KINDS = [
   // To managers, about a member.
   'member_joined',
   'deletion_requested',
+  // To any member, about the sender, with `facts.conversationId`.
+  'unread_message',
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];

@@ -1,5 +1,5 @@
 import { can, type Role } from './permissions';
-import { MINUTE } from './time';
+import { DAY, MINUTE } from './time';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_MESSAGES_PER_MINUTE = 120;
@@ -13,6 +13,10 @@ export const MAX_UNREAD_COUNT = 100;
 /** A new group member receives this many of the latest key versions, and so the recent history. */
 export const NEW_MEMBER_KEY_VERSIONS = 20;
 export const LINK_CODE_TTL = 10 * MINUTE;
+/** A message that is still unread after this delay gives its recipient a notice. */
+export const UNREAD_NOTICE_DELAY = 5 * MINUTE;
+/** While a conversation stays unread, new messages give at most one notice in this interval. */
+export const UNREAD_NOTICE_REPEAT_INTERVAL = DAY;
 
 export const CONVERSATION_TYPES = ['direct', 'group'] as const;
 export type ConversationType = (typeof CONVERSATION_TYPES)[number];

@@ -16,6 +16,7 @@ export const NOTICE_TOPICS = {
   gaps: 'organise',
   attendance: 'organise',
   team: 'manage',
+  chat: 'participate',
 } as const satisfies Record<string, Permission>;
 
 export type NoticeTopic = keyof typeof NOTICE_TOPICS;
@@ -50,6 +51,7 @@ export const TOPIC_OF: Record<NoticeKind, NoticeTopic> = {
   row_queried: 'attendance',
   member_joined: 'team',
   deletion_requested: 'team',
+  unread_message: 'chat',
 };
 
 export const NOTICE_KEPT_DAYS = 180;

@@ -15,10 +15,13 @@ create table conversations (
   last_position integer not null default 0,
   -- The time of the last message, or the creation time of a custom group with no messages.
   last_activity_at timestamptz,
+  -- Set while there are messages that the unread notice job has not yet checked.
+  unchecked_since timestamptz,
   primary key (id, agency_id),
   foreign key (event_id, agency_id) references events on delete cascade,
   check ((type = 'direct') = (member_pair is not null))
 );
+create index on conversations (unchecked_since) where unchecked_since is not null;
 call isolate('conversations');
 
 create table conversation_members (
@@ -26,6 +29,9 @@ create table conversation_members (
   member_id uuid not null,
   agency_id uuid not null default current_agency(),
   read_position integer not null default 0,
+  -- The latest message that the member was notified of as unread, and when.
+  notified_position integer not null default 0,
+  notified_at timestamptz,
   primary key (conversation_id, member_id, agency_id),
   foreign key (conversation_id, agency_id) references conversations on delete cascade,
   foreign key (member_id, agency_id) references members

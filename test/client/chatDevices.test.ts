@@ -75,6 +75,12 @@ describe('a key reset', () => {
     expect(secondDevice.getThreadData(groupId).olderMessages).toBe('unreadable');
   });
 
+  test('does not report the last earlier message as tampered', async () => {
+    await secondDevice.chat.identity.resetKey();
+    await secondDevice.chat.sync();
+    expect(secondDevice.getInboxEntries()[0].lastMessage.content).toBe('keyMissing');
+  });
+
   test('unlinks the lost device', async () => {
     await secondDevice.chat.identity.resetKey();
     await waitUntil(wanda.chat.identity.get).toBeNull();

@@ -1,5 +1,3 @@
-import { onTestFinished } from 'vitest';
-
 /** Well-formed values. The server cannot distinguish them from real ones. */
 const DUMMY_CIPHERTEXT = { nonce: 'n'.repeat(22), cipherText: 'c'.repeat(64) };
 const DUMMY_PUBLIC_KEY = 'k'.repeat(43);
@@ -46,7 +44,6 @@ export async function connectDummySender(sender, conversationId) {
     body: { version: 1, keys: [{ ...DUMMY_CIPHERTEXT, memberId: sender.id, publicKey }] },
   });
   const socket = await sender.connectSocket();
-  onTestFinished(() => socket.close());
   const sendMessage = (overrides) =>
     socket.emitWithAck('message.send', {
       id: crypto.randomUUID(),

@@ -2,6 +2,7 @@ import type { ConversationDetail } from '@salver/core/api/routes/chatSchemas';
 import { MAX_GROUP_NAME_LENGTH } from '@salver/core/rules/chat';
 import { matchesSearch } from '@salver/core/search';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useForm } from 'react-hook-form';
 import {
   Button,
@@ -15,6 +16,7 @@ import {
   space,
   toggled,
   useFormField,
+  useLayout,
   useSubmit,
 } from '@/components/ui';
 import { useMembership } from '@/contexts/MembershipContext';
@@ -36,6 +38,7 @@ interface GroupFormSheetProps {
 
 export function GroupFormSheet({ group, onSaved, onClose }: GroupFormSheetProps): ReactNode {
   const t = useText();
+  const isPhone = useLayout() === 'phone';
   const send = useSend();
   const { member } = useMembership();
   const read = useRead('GET /chat/contacts');
@@ -68,15 +71,24 @@ export function GroupFormSheet({ group, onSaved, onClose }: GroupFormSheetProps)
   }
   const save = useSubmit(form, async (values) => onSaved(await saveGroup(values)));
 
+  function handleSavePress(): void {
+    setSearch('');
+    void save.run();
+  }
+
+  // With a phone's keyboard open, the search results need the space.
+  const isNameHidden = isPhone && search !== '';
   const toolbar = (
     <>
-      <FormText
-        control={form.control}
-        name="name"
-        label={t('chat.groupName')}
-        maxLength={MAX_GROUP_NAME_LENGTH}
-        required
-      />
+      <View style={isNameHidden && styles.hidden}>
+        <FormText
+          control={form.control}
+          name="name"
+          label={t('chat.groupName')}
+          maxLength={MAX_GROUP_NAME_LENGTH}
+          required
+        />
+      </View>
       <SearchField
         label={t('chat.searchPeople')}
         value={search}
@@ -96,7 +108,7 @@ export function GroupFormSheet({ group, onSaved, onClose }: GroupFormSheetProps)
       footer={
         <Button
           label={t(group ? 'common.save' : 'chat.createGroup')}
-          onPress={save.run}
+          onPress={handleSavePress}
           busy={save.busy}
         />
       }
@@ -132,3 +144,5 @@ export function GroupFormSheet({ group, onSaved, onClose }: GroupFormSheetProps)
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -36,7 +36,9 @@ export function MessageList({
   const loadOlder = useAction(() => thread.loadOlderMessages());
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const previousOffset = useRef(0);
-  const [isFollowing, setIsFollowing] = useState(true);
+  const [firstUnreadIndex] = useState(() => rows.findIndex((row) => row.startsUnread));
+  const opensAtUnread = firstUnreadIndex >= 0;
+  const [isFollowing, setIsFollowing] = useState(!opensAtUnread);
 
   const scrollToEnd = useCallback(() => void listRef.current?.scrollToEnd({ animated: false }), []);
 
@@ -54,6 +56,14 @@ export function MessageList({
     if (distanceToEnd < FOLLOW_DISTANCE) setIsFollowing(true);
     else if (contentOffset.y < previousOffset.current) setIsFollowing(false);
     previousOffset.current = contentOffset.y;
+  }
+
+  /** A thread that fits the viewport emits no scroll event, and is already at its end. */
+  function handleLoad(): void {
+    const list = listRef.current;
+    if (!list) return;
+    const overflow = list.getChildContainerDimensions().height - list.getWindowSize().height;
+    if (overflow < FOLLOW_DISTANCE) setIsFollowing(true);
   }
 
   /** Runs when a message is added, and when the keyboard or the composer resizes the list. */
@@ -111,6 +121,8 @@ export function MessageList({
         maintainVisibleContentPosition={SCROLL_BEHAVIOUR}
         onStartReached={isOnline && !isFollowing ? () => void loadOlder.run() : undefined}
         onStartReachedThreshold={1}
+        initialScrollIndex={opensAtUnread ? firstUnreadIndex : undefined}
+        onLoad={handleLoad}
         onScroll={handleScroll}
         onContentSizeChange={handleResize}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { mustWaitForKey } from '@salver/core/rules/chat';
+import { MAX_UNREAD_COUNT, mustWaitForKey } from '@salver/core/rules/chat';
 import { useMemo, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +33,8 @@ function findFirstUnreadId(
   memberId: string,
 ): string | undefined {
   if (!entry?.lastMessage || entry.unreadCount === 0) return undefined;
+  // A capped count does not tell where the unread messages start.
+  if (entry.unreadCount >= MAX_UNREAD_COUNT) return undefined;
   const lastPosition = entry.lastMessage.position;
   const received = messages.filter(
     ({ senderId, position }) => senderId !== memberId && position <= lastPosition,

@@ -14,5 +14,6 @@ export const TOPIC_ICONS: Record<NoticeTopic, { name: IconName; tone: Tone }> = 
   withdrawals: { name: 'user-minus', tone: 'red' },
   gaps: { name: 'alert-triangle', tone: 'red' },
   attendance: { name: 'map-pin', tone: 'amber' },
+  chat: { name: 'message-square', tone: 'blue' },
   team: { name: 'users', tone: 'blue' },
 };

@@ -29,6 +29,7 @@ export const notifications = {
     withdrawals: 'Withdrawals',
     gaps: 'Shifts with nobody left to ask',
     attendance: 'Missing people and queried hours',
+    chat: 'Unread chat messages',
     team: 'New members and deletion requests',
   },
   contact: {

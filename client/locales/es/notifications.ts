@@ -31,6 +31,7 @@ export const notifications: typeof en = {
     withdrawals: 'Bajas de turnos',
     gaps: 'Turnos sin más candidatos',
     attendance: 'Ausencias y horas reclamadas',
+    chat: 'Mensajes del chat sin leer',
     team: 'Nuevos miembros y solicitudes de eliminación',
   },
   contact: {

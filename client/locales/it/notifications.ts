@@ -31,6 +31,7 @@ export const notifications: typeof en = {
     withdrawals: 'Rinunce',
     gaps: 'Turni senza altri candidati',
     attendance: 'Assenze e ore contestate',
+    chat: 'Messaggi della chat non letti',
     team: 'Nuovi membri e richieste di cancellazione',
   },
   contact: {

@@ -37,6 +37,8 @@ export function createKeyring({ member, getRandomBytes }: ChatScope, identity: I
   const wrappedKeys = new Map<string, WrappedKey>();
   const unwrappedKeys = new WeakMap<WrappedKey, ConversationKey>();
   const wrappingKeys = new Map<string, Uint8Array | null>();
+  // Keys wrapped for a previous key pair must not outlive it.
+  identity.subscribe(() => wrappedKeys.clear());
 
   const findWrappedKey = ({ conversationId, keyVersion }: StoredMessage): WrappedKey | undefined =>
     wrappedKeys.get(`${conversationId} ${keyVersion}`);
@@ -75,9 +77,8 @@ export function createKeyring({ member, getRandomBytes }: ChatScope, identity: I
 
   function decryptContent(message: StoredMessage): ChatMessage['content'] {
     const wrapped = findWrappedKey(message);
-    if (!wrapped || !identity.get()) return 'keyMissing';
-    const key = getUnwrappedKey(wrapped);
-    if (!key) return 'invalid';
+    const key = wrapped && getUnwrappedKey(wrapped);
+    if (!key) return 'keyMissing';
     return decryptMessage(key.bytes, message) ?? 'invalid';
   }
 

@@ -107,6 +107,10 @@ export const notices = {
     title: '{{name}} queried their hours',
     body: 'See what they wrote about {{event}}.',
   },
+  unread_message: {
+    title: 'Unread message from {{name}}',
+    body: 'It is end-to-end encrypted. Open the chat to read it.',
+  },
   member_joined: { title: '{{name}} joined', body: 'They accepted an invite to your agency.' },
   deletion_requested: {
     title: 'Deletion requested for {{name}}',

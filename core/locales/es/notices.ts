@@ -109,6 +109,10 @@ export const notices: typeof en = {
     title: '{{name}} tiene una consulta sobre sus horas',
     body: 'Mira lo que ha escrito sobre {{event}}.',
   },
+  unread_message: {
+    title: 'Mensaje sin leer de {{name}}',
+    body: 'Está cifrado de extremo a extremo. Abre el chat para leerlo.',
+  },
   member_joined: {
     title: '{{name}} se ha unido',
     body: 'Ha aceptado una invitación a tu agencia.',

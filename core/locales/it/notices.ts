@@ -115,6 +115,10 @@ export const notices: typeof en = {
     title: '{{name}} ha segnalato un problema con le ore',
     body: 'Leggi cosa ha scritto su {{event}}.',
   },
+  unread_message: {
+    title: 'Messaggio non letto da {{name}}',
+    body: 'È crittografato end-to-end. Apri la chat per leggerlo.',
+  },
   member_joined: {
     title: '{{name}} è nel team',
     body: 'Ha accettato un invito della tua agenzia.',

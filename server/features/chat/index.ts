@@ -20,6 +20,7 @@ import { getConversationDetail, listConversations } from './inbox';
 import { eraseChatData, removeFromAllGroups, syncChangedMembers } from './memberChanges';
 import { getPublicKey, setPublicKey } from './memberKeys';
 import { listMessages, sendMessage, setReadPosition } from './messages';
+import { createUnreadNotices } from './unreadNotices';
 
 export const chat: Feature = {
   routes: handle(chatRoutes, {
@@ -69,5 +70,5 @@ export const chat: Feature = {
     memberDeactivated: (scope, { memberId }) => removeFromAllGroups(scope, memberId),
     memberErasing: (scope, { memberId }) => eraseChatData(scope, memberId),
   },
-  sweeps: [deleteExpiredDeviceLinks],
+  sweeps: [createUnreadNotices, deleteExpiredDeviceLinks],
 };

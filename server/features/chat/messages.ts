@@ -16,6 +16,7 @@ import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/scope';
 import { isWrapped, listOwnKeys } from './conversationKeys';
 import { getOwnConversation, type Conversation } from './queries';
+import { dismissUnreadNotices } from './unreadNotices';
 
 const selectMessages = ({ db }: MemberScope, conversationId: string) =>
   db
@@ -95,7 +96,11 @@ export async function sendMessage(
     .with('updated', (query) =>
       query
         .updateTable('conversations')
-        .set({ lastPosition: row.position, lastActivityAt: row.sentAt })
+        .set({
+          lastPosition: row.position,
+          lastActivityAt: row.sentAt,
+          uncheckedSince: conversation.uncheckedSince ?? row.sentAt,
+        })
         .where('id', '=', conversation.id),
     )
     .insertInto('messages')
@@ -153,6 +158,7 @@ export async function setReadPosition(
     where conversation_id = ${conversationId} and member_id = ${member.id}
       and position > read_position and position <= ${position}`.execute(db);
   if (rows.length === 0) return;
+  await dismissUnreadNotices(scope, conversationId);
   const memberIds = [member.id, ...rows.map(({ senderId }) => senderId)];
   scope.emit({ memberIds }, 'message.read', { conversationId, memberId: member.id, position });
 }
