@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VenueMap } from '@/components/map';
 import { ChipGroup, joinParts, makeStyles, radius, space, useLayout } from '@/components/ui';
+import { useMembership } from '@/contexts/MembershipContext';
 import type { BookedShift } from '@/hooks/useBookings';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -26,10 +27,12 @@ export function CheckInView({ entry, roster, onSelect }: CheckInViewProps): Reac
   const styles = useStyles();
   const t = useText();
   const format = useFormat();
+  const { tracking } = useMembership().agency;
   const today = useToday();
   const now = useNow();
   const isStacked = useLayout() !== 'wide';
-  const needsPosition = getNextDirection(entry, now) === 'in' || isCheckedIn(entry, now);
+  const needsPosition =
+    getNextDirection(entry, now) === 'in' || (tracking === 'continuous' && isCheckedIn(entry, now));
   const fix = useLivePosition(needsPosition);
 
   const options = roster

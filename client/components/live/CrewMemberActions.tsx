@@ -7,7 +7,7 @@ import {
 } from '@salver/core/rules/punchOptions';
 import { toInstant, type Instant } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
-import { Menu, MenuRow, useAction, useAskReason, useConfirm, useToast } from '@/components/ui';
+import { Menu, MenuRow, useAction, useConfirm } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useSend } from '@/hooks/useSend';
@@ -31,6 +31,7 @@ function listPunchOptions(entry: LiveEntry, now: Instant): { mode: RollCallMode;
 interface CrewMemberActionsProps {
   entry: LiveEntry;
   roster: readonly LiveEntry[];
+  onOverride(): void;
   onReplace(): void;
   onDone(): void;
 }
@@ -39,15 +40,14 @@ interface CrewMemberActionsProps {
 export function CrewMemberActions({
   entry,
   roster,
+  onOverride,
   onReplace,
   onDone,
 }: CrewMemberActionsProps): ReactNode {
   const t = useText();
   const format = useFormat();
   const send = useSend();
-  const toast = useToast();
   const confirm = useConfirm();
-  const askReason = useAskReason();
   const now = useNow();
   const rollCall = useRollCall(roster, onDone);
   const { assignmentId, name, shift, radiusOverridden } = entry;
@@ -56,24 +56,9 @@ export function CrewMemberActions({
   const canOverride =
     isAwaitingCheckIn(entry) && (isUpcoming(entry, now) || isCheckInOpen(shift, now));
 
-  // The reason is an argument, so that the toast's Retry sends it again without asking.
-  const overrideRadius = useAction(async (reason: string) => {
-    await send('PUT /assignments/:assignmentId/radius-override', { params, body: { reason } });
-    toast(t('live.override.saved', { name }));
-  });
   const restoreRadius = useAction(() =>
     send('DELETE /assignments/:assignmentId/radius-override', { params }),
   );
-
-  async function askAndOverride(): Promise<void> {
-    const reason = await askReason({
-      title: t('live.override.title'),
-      message: t('live.override.message', { name }),
-      action: t('live.override.action'),
-      maxLength: 500,
-    });
-    if (reason !== null) await overrideRadius.run(reason);
-  }
 
   async function recordPunch(mode: RollCallMode, time: string): Promise<void> {
     const question = {
@@ -105,7 +90,7 @@ export function CrewMemberActions({
           hint={t('live.override.hint')}
           icon="unlock"
           tone="blue"
-          onPress={askAndOverride}
+          onPress={onOverride}
         />
       )}
       {canOverride && radiusOverridden && (

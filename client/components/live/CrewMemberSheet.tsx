@@ -24,6 +24,7 @@ import { CallButton } from './CallButton';
 import { CrewMemberActions } from './CrewMemberActions';
 import { getPresence, PRESENCE_TONES, type LiveEntry } from './liveRoster';
 import { useGetPosition } from './PositionsContext';
+import { RadiusOverrideSheet } from './RadiusOverrideSheet';
 import { usePositionText } from './usePositionText';
 
 interface CrewMemberSheetProps {
@@ -46,9 +47,12 @@ export function CrewMemberSheet({
   const formatPosition = usePositionText();
   const position = useGetPosition()(entry);
   const presence = getPresence(entry, useNow());
-  const [step, setStep] = useState<'details' | 'replace' | 'claim'>('details');
+  const [step, setStep] = useState<'details' | 'override' | 'replace' | 'claim'>('details');
   const { assignmentId, memberId, name, phone, attendance, shift, event } = entry;
 
+  if (step === 'override') {
+    return <RadiusOverrideSheet assignmentId={assignmentId} name={name} onClose={onClose} />;
+  }
   if (step === 'replace') {
     return <ReplaceSheet assignmentId={assignmentId} shiftId={shift.id} onClose={onClose} />;
   }
@@ -84,6 +88,7 @@ export function CrewMemberSheet({
       <CrewMemberActions
         entry={entry}
         roster={roster}
+        onOverride={() => setStep('override')}
         onReplace={() => setStep('replace')}
         onDone={onClose}
       />

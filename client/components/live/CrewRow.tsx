@@ -1,8 +1,7 @@
 import { whereabouts } from '@salver/core/rules/checkIn';
 import { timeOf } from '@salver/core/rules/punches';
-import { isPositionStale } from '@salver/core/rules/tracking';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
   Card,
@@ -17,18 +16,18 @@ import {
 } from '@/components/ui';
 import { useAgo } from '@/hooks/useAgo';
 import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
 import { useText } from '@/hooks/useText';
 import { CallButton } from './CallButton';
 import type { LiveEntry } from './liveRoster';
 import { useGetPosition } from './PositionsContext';
+import { useIsPositionStale } from './useIsPositionStale';
 
 /** The most relevant fact about a worker. Only this line renders again when a position changes. */
 function StatusLine({ entry }: { entry: LiveEntry }): ReactNode {
   const t = useText();
   const format = useFormat();
   const formatAge = useAgo();
-  const now = useNow();
+  const isPositionStale = useIsPositionStale();
   const position = useGetPosition()(entry);
   const { attendance, event } = entry;
 
@@ -43,7 +42,7 @@ function StatusLine({ entry }: { entry: LiveEntry }): ReactNode {
           isOutside && t('live.away', { distance: format.distance(distanceM) }),
           t('live.seen', { ago: formatAge(position.at) }),
         ),
-        tone: isOutside || isPositionStale(position, now) ? 'amber' : 'muted',
+        tone: isOutside || isPositionStale(position) ? 'amber' : 'muted',
       };
     }
     if (attendance?.status === 'open') {
@@ -101,13 +100,16 @@ export const CrewRow = memo(function CrewRow({
           <StatusLine entry={entry} />
         </Stack>
       </Tap>
-      <CallButton name={name} phone={phone} />
+      <View style={styles.call}>
+        <CallButton name={name} phone={phone} />
+      </View>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  call: { paddingRight: space.md },
   details: {
     flex: 1,
     flexDirection: 'row',

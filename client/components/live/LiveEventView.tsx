@@ -4,7 +4,7 @@ import { PRESENCES, type Presence } from '@salver/core/rules/presence';
 import { matchesSearch } from '@salver/core/search';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ApproximateVenueBanner } from '@/components/events/ApproximateVenueBanner';
 import {
   ChipGroup,
@@ -23,7 +23,9 @@ import { CrewMemberSheet } from './CrewMemberSheet';
 import { LiveMap } from './LiveMap';
 import { getPresence, type LiveEntry } from './liveRoster';
 
-const PHONE_MAP_HEIGHT = 250;
+/** The fraction of the window's height that the map takes on a phone. */
+const PHONE_MAP_FRACTION = 0.31;
+const MIN_MAP_HEIGHT = 180;
 
 interface LiveEventViewProps {
   event: LiveEvent;
@@ -36,6 +38,7 @@ export function LiveEventView({ event, roster }: LiveEventViewProps): ReactNode 
   const styles = useStyles();
   const t = useText();
   const layout = useLayout();
+  const windowHeight = useWindowDimensions().height;
   const now = useNow();
   const listRef = useRef<FlashListRef<CrewListItem>>(null);
   const [search, setSearch] = useState('');
@@ -91,7 +94,7 @@ export function LiveEventView({ event, roster }: LiveEventViewProps): ReactNode 
       entries={[...visibleGroups.values()].flat()}
       selectedId={selectedId}
       onPinPress={(id) => (id === selectedId ? openSheet(id) : setSelectedId(id))}
-      height={isPhone ? PHONE_MAP_HEIGHT : undefined}
+      height={isPhone ? Math.max(MIN_MAP_HEIGHT, windowHeight * PHONE_MAP_FRACTION) : undefined}
     />
   );
   // During a search the keyboard leaves no space for the map.
