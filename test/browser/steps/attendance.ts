@@ -38,3 +38,9 @@ export async function checkOut(page) {
   await openCheckInTab(page);
   await Promise.all([waitForPunch(page, 'out'), pressCheckOut(page)]);
 }
+
+/** Opens a worker's sheet from the list on Live, and returns its locator. */
+export async function openCrewMember(page, name) {
+  await page.getByRole('group', { name }).getByText(name).click();
+  return page.getByRole('dialog', { name });
+}

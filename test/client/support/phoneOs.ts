@@ -1,0 +1,65 @@
+// Stand-ins for the OS's location, background task and haptics. Import this before the app's code.
+import { act } from '@testing-library/react-native';
+
+const mockOs = {};
+
+const mockLocation = (timestamp) => ({
+  coords: { latitude: mockOs.position.lat, longitude: mockOs.position.lng, accuracy: 10 },
+  timestamp,
+});
+
+jest.mock('expo-task-manager', () => ({
+  defineTask(_name, executor) {
+    mockOs.runTask = executor;
+  },
+  isTaskRegisteredAsync: async () => mockOs.taskOptions !== null,
+}));
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3, High: 4 },
+  getForegroundPermissionsAsync: async () => ({ status: mockOs.permission }),
+  async requestForegroundPermissionsAsync() {
+    mockOs.permission = mockOs.promptResult;
+    return { status: mockOs.permission };
+  },
+  async getCurrentPositionAsync() {
+    if (!mockOs.position) throw new Error('Location services are disabled');
+    return mockLocation(0);
+  },
+  async startLocationUpdatesAsync(_name, options) {
+    if (mockOs.startError) throw mockOs.startError;
+    mockOs.taskOptions = options;
+  },
+  async stopLocationUpdatesAsync() {
+    mockOs.taskOptions = null;
+  },
+}));
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: async (type) => mockOs.haptics.push(type),
+}));
+
+jest.mock('expo-crypto', () => {
+  const { randomUUID, getRandomValues } = jest.requireActual('node:crypto');
+  return { randomUUID, getRandomValues };
+});
+
+beforeEach(() => {
+  Object.assign(mockOs, {
+    permission: 'granted',
+    promptResult: 'granted',
+    position: { lat: 45.46, lng: 9.19 },
+    /** Non-null while the location task is registered. */
+    taskOptions: null,
+    runTask: undefined,
+    startError: undefined,
+    haptics: [],
+  });
+});
+
+export const phoneOs = mockOs;
+
+/** Runs the app's background task with a fix for each of `timestamps`, as the OS would. */
+export const runLocationTask = (...timestamps) =>
+  act(() => mockOs.runTask({ data: { locations: timestamps.map(mockLocation) } }));
