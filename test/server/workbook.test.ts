@@ -1,31 +1,64 @@
-import { buildTable } from '@salver/core/documents/table';
-import { toInstant, wallClock } from '@salver/core/rules/time';
-import { createWorkbookFile } from '@salver/server/platform/workbook';
+import { buildXlsx } from '@salver/server/platform/xlsx/buildXlsx';
+import fc from 'fast-check';
+import { strFromU8, unzipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 
-test('numbers and dates are typed cells, and text stays text', async () => {
-  const checkIn = wallClock(toInstant('2027-06-12T16:00:00Z'), 'Europe/Rome');
-  const values = {
-    text: '=SUM(A1) <b>x</b>',
-    number: 4.25,
-    money: '51.43',
-    date: '2027-06-12',
-    dateTime: checkIn,
-  };
-  const columns = Object.keys(values).map((kind) => ({
-    header: kind,
-    kind,
-    value: (row) => row[kind],
-  }));
-  const file = await createWorkbookFile('pay', {
-    currency: 'EUR',
-    sheets: [buildTable('Pay', [values], columns)],
-  });
+function buildRow(kind, values, currency = 'EUR') {
+  const columns = values.map(() => ({ header: 'Header', kind }));
+  return buildXlsx({ currency, sheets: [{ name: 'Sheet', columns, rows: [values] }] });
+}
+const readRow = async (bytes) => (await readSheet(Buffer.from(bytes), { trim: false }))[1];
+const readPart = (bytes, path) => strFromU8(unzipSync(bytes)[`xl/${path}.xml`]);
 
-  expect(file.name).toBe('pay.xlsx');
-  const [header, row] = await readSheet(Buffer.from(file.bytes));
-  expect(header).toEqual(Object.keys(values));
-  expect(row.slice(0, 4)).toEqual([values.text, 4.25, 51.43, new Date('2027-06-12')]);
-  expect(row[4].getTime()).toBeCloseTo(Date.parse('2027-06-12T18:00:00Z'), -1);
+test.each([
+  ['text', '007', '007'],
+  ['text', '=SUM(A1) <b>x</b>', '=SUM(A1) <b>x</b>'],
+  ['number', 0, 0],
+  ['hours', 4.25, 4.25],
+  ['money', '-51.43', -51.43],
+  ['percent', 0.25, 0.25],
+  ['date', '2027-06-12', new Date('2027-06-12')],
+  ['dateTime', Date.parse('2027-06-12T18:00Z'), new Date('2027-06-12T18:00Z')],
+])('a %s cell of %j is read back with its type', async (kind, value, expected) => {
+  expect(await readRow(buildRow(kind, [value]))).toEqual([expected]);
+});
+
+test('any printable text is read back unchanged', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.string({ minLength: 1 }),
+      fc.string({ unit: 'grapheme', minLength: 1 }),
+      async (...texts) => {
+        expect(await readRow(buildRow('text', texts))).toEqual(texts);
+      },
+    ),
+  ));
+
+test('control characters and literal escape sequences are escaped', () => {
+  const xml = readPart(buildRow('text', ['a\u0001b _x0041_']), 'sharedStrings');
+  expect(xml).toContain('a_x0001_b _x005F_x0041_');
+});
+
+test('columns continue past Z', async () => {
+  const values = Array.from({ length: 60 }, (_, index) => index);
+  expect(await readRow(buildRow('number', values))).toEqual(values);
+});
+
+test('the header row is frozen', () => {
+  expect(readPart(buildRow('text', ['a']), 'worksheets/sheet1')).toMatch(
+    /<pane ySplit="1"[^>]*state="frozen"/,
+  );
+});
+
+test('a column is wider than its longest text', () => {
+  expect(readPart(buildRow('text', ['x'.repeat(30)]), 'worksheets/sheet1')).toContain('width="34"');
+});
+
+test.each([
+  ['EUR', '#,##0.00##'],
+  ['JPY', '#,##0'],
+  ['KWD', '#,##0.000#'],
+])('amounts in %s have the format %s', (currency, expected) => {
+  expect(readPart(buildRow('money', ['1'], currency), 'styles')).toContain(`"${expected}"`);
 });

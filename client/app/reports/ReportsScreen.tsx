@@ -1,5 +1,6 @@
 import { REPORT_GROUPINGS } from '@salver/core/rules/reports';
 import type { ReactNode } from 'react';
+import { useDispatch } from 'react-redux';
 import { ExportButtons } from '@/components/documents/ExportButtons';
 import { RecentFilesButton } from '@/components/documents/RecentFilesButton';
 import { EventFilter } from '@/components/events/EventFilter';
@@ -18,12 +19,14 @@ import {
 import { useParams, useSetParams } from '@/hooks/useParams';
 import { useRead } from '@/hooks/useRead';
 import { useText } from '@/hooks/useText';
+import { dataChanged } from '@/store/revision';
 
 const VIEWS = [...REPORT_GROUPINGS, 'statement'] as const;
 const PRESETS: RangePreset[] = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth', 'thisYear'];
 
 export default function ReportsScreen(): ReactNode {
   const t = useText();
+  const dispatch = useDispatch();
   const setParams = useSetParams();
   const range = useRangeParams('Reports');
   const { view: viewParam, clientId, eventId } = useParams('Reports');
@@ -32,8 +35,14 @@ export default function ReportsScreen(): ReactNode {
   const clientsRead = useRead('GET /clients');
   const clients = clientsRead.data?.clients ?? [];
 
+  async function reloadAll(): Promise<void> {
+    dispatch(dataChanged());
+    await clientsRead.reload();
+  }
+
   const frame = {
     fill: true,
+    read: { ...clientsRead, reload: reloadAll },
     actions: <RecentFilesButton />,
     toolbar: (
       <>
@@ -82,7 +91,7 @@ export default function ReportsScreen(): ReactNode {
   }
   if (!clientId) {
     return (
-      <Screen {...frame} read={clientsRead}>
+      <Screen {...frame}>
         <StatementClientList read={clientsRead} onSelect={(id) => setParams({ clientId: id })} />
       </Screen>
     );
