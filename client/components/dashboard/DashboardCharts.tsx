@@ -48,9 +48,9 @@ export function DashboardCharts({ dashboard }: { dashboard: Dashboard }): ReactN
         dashboard={dashboard}
         formatValue={format.number}
         series={[
+          { label: t('dashboard.absent'), tone: 'red', getValue: (kpis) => kpis.absent },
           { label: t('dashboard.onTime'), tone: 'green', getValue: (kpis) => kpis.onTime },
           { label: t('dashboard.late'), tone: 'amber', getValue: (kpis) => kpis.late },
-          { label: t('dashboard.absent'), tone: 'red', getValue: (kpis) => kpis.absent },
         ]}
       />
       <JobTitleCosts jobTitles={dashboard.jobTitles} />

@@ -34,7 +34,7 @@ export function ReportSummary({
     stats.push(
       { label: t('reports.charged'), value: formatMoney(totals.charged) },
       {
-        label: t('reports.margin'),
+        label: t(totals.unratedHours > 0 ? 'reports.partialMargin' : 'reports.margin'),
         value: formatMoney(totals.margin),
         tone: getMarginTone(totals.margin),
       },

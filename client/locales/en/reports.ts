@@ -16,6 +16,7 @@ export const reports = {
   cost: 'Cost',
   charged: 'Charged',
   margin: 'Margin',
+  partialMargin: 'Margin on charged hours',
   marginPercent: 'Margin %',
   noClient: 'No client',
   unratedHours: '{{hours}} with no charge rate',

@@ -18,6 +18,7 @@ export const reports: typeof en = {
   cost: 'Coste',
   charged: 'A facturar',
   margin: 'Margen',
+  partialMargin: 'Margen de las horas facturadas',
   marginPercent: 'Margen %',
   noClient: 'Sin cliente',
   unratedHours: '{{hours}} sin tarifa de cliente',

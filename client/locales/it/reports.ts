@@ -18,6 +18,7 @@ export const reports: typeof en = {
   cost: 'Costo',
   charged: 'Da fatturare',
   margin: 'Margine',
+  partialMargin: 'Margine sulle ore fatturate',
   marginPercent: 'Margine %',
   noClient: 'Nessun cliente',
   unratedHours: '{{hours}} senza tariffa cliente',
