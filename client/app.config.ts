@@ -5,8 +5,11 @@ const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 const BLUE = '#2563EB';
-const LOCATION_REASON =
-  'Salver checks that you are at the venue when you check in, and shows your agency where you are until you check out.';
+const LOCATION_REASONS = {
+  en: 'Salver checks that you are at the venue when you check in, and shows your agency where you are until you check out.',
+  es: 'Salver comprueba que estás en el lugar al fichar la entrada y muestra a tu agencia dónde estás hasta que fiches la salida.',
+  it: 'Salver verifica che tu sia in sede quando timbri l’entrata e mostra all’agenzia dove sei finché non timbri l’uscita.',
+};
 
 const config: ExpoConfig = {
   name: 'Salver',
@@ -26,6 +29,12 @@ const config: ExpoConfig = {
     },
     // A backup would carry the session and the unsent queue to another phone.
     allowBackup: false,
+    // expo-task-manager schedules persisted jobs, which Android rejects without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+  },
+  locales: {
+    es: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASONS.es } },
+    it: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASONS.it } },
   },
   web: { output: 'single' },
   plugins: [
@@ -37,9 +46,9 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: LOCATION_REASON,
-        locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
-        locationAlwaysPermission: LOCATION_REASON,
+        locationWhenInUsePermission: LOCATION_REASONS.en,
+        locationAlwaysAndWhenInUsePermission: LOCATION_REASONS.en,
+        locationAlwaysPermission: LOCATION_REASONS.en,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
