@@ -177,6 +177,7 @@ test('a second person on the same device sees and sends nothing of the first', a
 
 test.describe('with its own copy of the web build', () => {
   test.use({
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async envOptions({}, use, testInfo) {
       const copyRoot = testInfo.outputPath('web');
       await cp(webRoot, copyRoot, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { presenceCounts } from '@salver/server/features/attendance/presenceCounts';
 import { agencyTransaction } from '@salver/server/platform/database/transaction';
 import { describe, expect, test } from 'vitest';
-import { FAR_AWAY, VENUE } from '../support/agency';
+import { VENUE } from '../support/agency';
 import { bookedWorker, FAR_FIX, punching, rome } from '../support/punching';
 import { setUpTestEnv } from '../support/setUpTestEnv';
 
@@ -31,7 +31,7 @@ describe('pings', () => {
     const moved = once(socket, 'attendance.update');
     at('18:04');
     await ping(worker, assignment, [rome('18:04'), rome('18:02')], FAR_FIX);
-    const position = { ...FAR_AWAY, at: rome('18:04'), pageOnly: false };
+    const position = { ...FAR_FIX, at: rome('18:04'), pageOnly: false };
     expect(await moved).toEqual([{ updates: [{ assignmentId: assignment.id, position }] }]);
     expect((await crewOn(agency))[0].position).toEqual(position);
 

@@ -28,6 +28,7 @@ interface ItemDescription {
   title: string;
   eventName?: string;
   timeZone?: string;
+  text?: string;
 }
 
 function describeItem(item: QueueItem, t: ReturnType<typeof useText>): ItemDescription {
@@ -46,8 +47,14 @@ function describeItem(item: QueueItem, t: ReturnType<typeof useText>): ItemDescr
       const key = item.payload.location ? 'consentGiven' : 'consentWithdrawn';
       return { icon: 'shield', title: t(`attendance.unsent.${key}`) };
     }
-    default:
-      return { icon: 'message-circle', title: t('attendance.unsent.message') };
+    case 'message':
+      return {
+        icon: 'message-circle',
+        title: t('attendance.unsent.message'),
+        text: item.payload.text,
+      };
+    case 'ping':
+      return { icon: 'map-pin', title: t('attendance.unsent.pings', { count: 1 }) };
   }
 }
 
@@ -63,7 +70,7 @@ export function UnsentCard({ item, isBlocked }: UnsentCardProps): ReactNode {
   const getRefusalText = useRefusalText();
   const online = useOnline();
   const { agency } = useMembership();
-  const { icon, title, eventName, timeZone = agency.timeZone } = describeItem(item, t);
+  const { icon, title, text, eventName, timeZone = agency.timeZone } = describeItem(item, t);
   const tone = item.refusal ? 'red' : 'amber';
   const progress = online && !isBlocked ? 'sending' : 'waiting';
 
@@ -79,6 +86,11 @@ export function UnsentCard({ item, isBlocked }: UnsentCardProps): ReactNode {
         </Stack>
         <Badge label={t(`attendance.unsent.${item.refusal ? 'refused' : progress}`)} tone={tone} />
       </Row>
+      {text ? (
+        <Text tone="soft" numberOfLines={3} selectable>
+          {text}
+        </Text>
+      ) : null}
       {item.refusal && (
         <>
           <Text tone="red">

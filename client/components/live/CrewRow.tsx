@@ -35,7 +35,7 @@ function StatusLine({ entry }: { entry: LiveEntry }): ReactNode {
     if (attendance?.claim === 'pending') return { text: t('live.claimPending'), tone: 'amber' };
     if (entry.noShow && !attendance) return { text: t('live.replaced'), tone: 'muted' };
     if (position) {
-      const { side, distanceM } = whereabouts({ ...position, accuracyM: 0 }, event.venue);
+      const { side, distanceM } = whereabouts(position, event.venue);
       const isOutside = side === 'outside';
       return {
         text: joinParts(

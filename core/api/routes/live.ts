@@ -5,6 +5,7 @@ import { assignmentParams, posting, punchIds } from './attendance';
 import { shiftVenue } from './shared';
 
 const lastPosition = point.extend({
+  accuracyM: z.number(),
   at: z.string(),
   /** From a browser, which takes positions only while the page is open. */
   pageOnly: z.boolean(),

@@ -51,7 +51,7 @@ export async function storePings(
     .insertInto('locationPings')
     .values(kept)
     .onConflict((conflict) => conflict.doNothing())
-    .returning(['lat', 'lng', 'at', 'pageOnly'])
+    .returning(['lat', 'lng', 'accuracyM', 'at', 'pageOnly'])
     .execute();
   const position = stored.at(-1);
   if (tracking && position) {

@@ -8,7 +8,7 @@ import { prepareQuery, type CreatePlaceholder } from '../../platform/database/pr
 import type { MemberScope } from '../../platform/scope';
 import { notifyThoseWho } from '../notices/notify';
 import { dropPingsAfterCheckOut } from './pings';
-import { checkInPosition } from './records';
+import { getCheckInPosition } from './records';
 import { saveRecords, type RecordToSave } from './saveRecords';
 import { loadSituations, type StoredSituation } from './situations';
 
@@ -122,7 +122,7 @@ export async function storeOutcomes(
   scope.emit({ organisers: true }, 'attendance.update', {
     updates: changed.map((row) => ({
       assignmentId: row.assignmentId,
-      position: row.status === 'open' ? checkInPosition(row) : null,
+      position: row.status === 'open' ? getCheckInPosition(row) : null,
     })),
   });
 }

@@ -52,14 +52,15 @@ export const selectVenueJson = ({
     'lat', venues.lat, 'lng', venues.lng, 'timeZone', venues.time_zone,
     'approximate', venues.approximate, 'radiusM', coalesce(venues.radius_m, ${checkInRadiusM}))`;
 
-/** The pin of somebody from whom no ping has come yet. */
-export function checkInPosition(row: {
+/** The position before the first ping. A check-in stores its fix only if it is accurate enough. */
+export function getCheckInPosition(row: {
   checkInAt: string | null;
   checkInLat: number | null;
   checkInLng: number | null;
 }): LastPosition | null {
   const { checkInAt: at, checkInLat: lat, checkInLng: lng } = row;
-  return at === null || lat === null || lng === null ? null : { lat, lng, at, pageOnly: false };
+  if (at === null || lat === null || lng === null) return null;
+  return { lat, lng, accuracyM: 0, at, pageOnly: false };
 }
 
 /** The ids of a member's punches on each assignment, read in the same snapshot as its row. */

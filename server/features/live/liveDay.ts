@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/sql';
 import type { MemberScope } from '../../platform/scope';
 import {
-  checkInPosition,
+  getCheckInPosition,
   onTheRoll,
   POSTING_COLUMNS,
   punchIdsBy,
@@ -46,7 +46,7 @@ function shiftsOn({ db, agency }: MemberScope, date: LocalDate) {
   );
 }
 
-async function crewOf(
+async function loadCrew(
   { db, member }: MemberScope,
   shiftIds: string[],
 ): Promise<(CrewMember & { shiftId: string; punchIds: string[] })[]> {
@@ -59,7 +59,7 @@ async function crewOf(
       (eb) =>
         eb
           .selectFrom('locationPings')
-          .select(['lat', 'lng', 'at', 'pageOnly'])
+          .select(['lat', 'lng', 'accuracyM', 'at', 'pageOnly'])
           .whereRef('attendanceId', '=', 'attendances.id')
           .orderBy('slot', 'desc')
           .limit(1)
@@ -83,11 +83,12 @@ async function crewOf(
     .where(onTheRoll)
     .execute();
 
-  return rows.map(({ lat, lng, at, pageOnly, ...row }) => {
-    const pinged = lat !== null && lng !== null && at !== null && pageOnly !== null;
-    const last = pinged ? { lat, lng, at, pageOnly } : checkInPosition(row);
-    const shown = row.status === 'open' && row.locationConsentAt !== null;
-    return { ...row, attendance: recordOf(row), position: shown ? last : null };
+  return rows.map(({ lat, lng, accuracyM, at, pageOnly, ...row }) => {
+    const hasPing =
+      lat !== null && lng !== null && accuracyM !== null && at !== null && pageOnly !== null;
+    const lastPosition = hasPing ? { lat, lng, accuracyM, at, pageOnly } : getCheckInPosition(row);
+    const isVisible = row.status === 'open' && row.locationConsentAt !== null;
+    return { ...row, attendance: recordOf(row), position: isVisible ? lastPosition : null };
   });
 }
 
@@ -96,7 +97,7 @@ export async function liveDay(
   date: LocalDate,
 ): Promise<ResponseOf<'GET /live'>> {
   const shifts = await shiftsOn(scope, date);
-  const crew = await crewOf(
+  const crew = await loadCrew(
     scope,
     shifts.map(({ id }) => id),
   );

@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
-import { checkInPosition, selectVenueJson } from '../attendance/records';
+import { getCheckInPosition, selectVenueJson } from '../attendance/records';
 import { overlappingAssignmentIds, selectRows } from './queries';
 
 async function listChanges({ db }: AgencyScope, row: TimesheetRow): Promise<RowChange[]> {
@@ -50,7 +50,7 @@ export async function getRowDetail(
   return {
     ...row,
     overlappingRows,
-    checkInPosition: checkInPosition(row),
+    checkInPosition: getCheckInPosition(row),
     changes: await listChanges(scope, row),
   };
 }
