@@ -1,3 +1,4 @@
+import { useOtherAgenciesUnreadCount } from '@/components/access/useOtherAgenciesUnreadCount';
 import type { Screens } from '../navigation/ScreenDefinition';
 
 export const screens: Screens = {
@@ -11,6 +12,7 @@ export const screens: Screens = {
     access: 'account',
     icon: 'briefcase',
     tone: 'blue',
+    useBadge: useOtherAgenciesUnreadCount,
   },
   Account: {
     load: () => import('./AccountScreen'),

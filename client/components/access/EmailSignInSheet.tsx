@@ -1,6 +1,6 @@
 import { Refusal } from '@salver/core/api/refusal';
 import type { ReactNode } from 'react';
-import { useConfirm, useToast } from '@/components/ui';
+import { useConfirm } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -9,14 +9,19 @@ import { useText } from '@/hooks/useText';
 import { EmailCodeSheet } from './EmailCodeSheet';
 import { useApplySignInResult } from './useApplySignInResult';
 
+interface EmailSignInSheetProps {
+  /** Receives the message that names the provider with which the address signs in. */
+  onOtherMethod(message: string): void;
+  onClose(): void;
+}
+
 /** Signs in with an e-mailed code. With a session, it adds that method to the account. */
-export function EmailSignInSheet({ onClose }: { onClose(): void }): ReactNode {
+export function EmailSignInSheet({ onOtherMethod, onClose }: EmailSignInSheetProps): ReactNode {
   const t = useText();
   const { api } = useServices();
   const { accountId } = useAccount();
   const { language } = useLanguage();
   const confirm = useConfirm();
-  const toast = useToast();
   const getRefusalText = useRefusalText();
   const applyResult = useApplySignInResult();
 
@@ -36,7 +41,7 @@ export function EmailSignInSheet({ onClose }: { onClose(): void }): ReactNode {
       await applyResult({ type: 'signedIn', tokens });
     } catch (error) {
       const key = error instanceof Refusal ? error.key : undefined;
-      if (key === 'use_other_method') return toast(getRefusalText(error), { tone: 'amber' });
+      if (key === 'use_other_method') return onOtherMethod(getRefusalText(error));
       if (key !== 'maybe_other_method') throw error;
       const isSeparate = await confirm({
         title: t('access.signIn.otherMethodTitle'),

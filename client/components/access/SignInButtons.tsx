@@ -22,6 +22,7 @@ export function SignInButtons({ returnPath }: SignInButtonsProps): ReactNode {
   const read = useRead('GET /auth/methods');
   const [activeProviderId, setActiveProviderId] = useState<string>();
   const [isEmailOpen, setIsEmailOpen] = useState(false);
+  const [otherMethodMessage, setOtherMethodMessage] = useState<string>();
 
   const signIn = useAction(async (provider: SignInProvider) => {
     setActiveProviderId(provider.id);
@@ -32,6 +33,7 @@ export function SignInButtons({ returnPath }: SignInButtonsProps): ReactNode {
     <ReadView read={read}>
       {({ providers, email }) => (
         <Stack>
+          {otherMethodMessage !== undefined && <Banner tone="red" message={otherMethodMessage} />}
           {providers.map((provider) => (
             <ProviderButton
               key={provider.id}
@@ -58,7 +60,12 @@ export function SignInButtons({ returnPath }: SignInButtonsProps): ReactNode {
               onPress={() => setIsEmailOpen(true)}
             />
           )}
-          {isEmailOpen && <EmailSignInSheet onClose={() => setIsEmailOpen(false)} />}
+          {isEmailOpen && (
+            <EmailSignInSheet
+              onOtherMethod={setOtherMethodMessage}
+              onClose={() => setIsEmailOpen(false)}
+            />
+          )}
         </Stack>
       )}
     </ReadView>

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import type OidcProvider from 'oidc-provider';
 import { interactionPolicy } from 'oidc-provider';
-import { renderLoginPage } from './loginPage';
+import { renderLoginPage, renderPage } from './loginPage';
 import type { ProviderProfile } from './profiles';
 import type { Login } from './testLogins';
 
@@ -23,7 +23,13 @@ export function serveLoginPage(
 ): void {
   provider.use(async (ctx, next) => {
     if (!ctx.path.startsWith(LOGIN_PATH)) return next();
-    const { params } = await provider.interactionDetails(ctx.req, ctx.res);
+    const interaction = await provider.interactionDetails(ctx.req, ctx.res).catch(() => undefined);
+    if (!interaction) {
+      ctx.status = 400;
+      ctx.body = renderPage('This sign-in has ended', '<p>Open the app to start another.</p>');
+      return;
+    }
+    const { params } = interaction;
     if (ctx.method === 'GET') {
       ctx.body = renderLoginPage(profile.name);
       return;

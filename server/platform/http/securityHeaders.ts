@@ -30,6 +30,8 @@ export function securityHeaders({ publicUrl, googleMapsKey }: Settings): Fastify
         frameAncestors: ["'none'"],
       },
     },
+    // Browsers ignore this header over plain HTTP, and log an error.
+    crossOriginOpenerPolicy: secure,
     // Google checks a map key against the page's origin.
     referrerPolicy: { policy: 'strict-origin' },
     strictTransportSecurity: secure,
