@@ -12,16 +12,21 @@ const SAMPLE_OPTIONS = {
 const SAMPLE_FILES = { 'POST /files': '%PDF-1.7\n' };
 const SAMPLE_CSV = 'Name,Email\nAda Sample,ada@example.com\n';
 
-/** A shift cannot start and end at the same time, but both fields have the same schema example. */
-const withDistinctEndTime = (sample) =>
-  JSON.parse(JSON.stringify(sample), (key, value) => (key === 'end' ? '23:00' : value));
+/** An end must differ from its start, but both fields get the same generated value. */
+const TIME_OVERRIDES = {
+  end: '23:00',
+  inAt: '2027-05-01T16:00:00Z',
+  outAt: '2027-05-01T20:00:00Z',
+};
+const applyTimeOverrides = (sample) =>
+  JSON.parse(JSON.stringify(sample), (key, value) => TIME_OVERRIDES[key] ?? value);
 
 /** Every HTTP route and socket call, with sample requests generated from its schemas. */
 export const endpoints = Object.entries({ ...routes, ...socketCalls }).map(([key, definition]) => ({
   key,
   definition,
   access: definition.access,
-  samples: generateSampleRequests(definition, SAMPLE_OPTIONS).map(withDistinctEndTime),
+  samples: generateSampleRequests(definition, SAMPLE_OPTIONS).map(applyTimeOverrides),
 }));
 
 async function sendSocketCall(user, name, body) {
