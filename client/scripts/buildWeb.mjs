@@ -1,4 +1,6 @@
 // Exports the app to dist/ as an installable web app.
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { runExpoExport } from './runExpoExport.mjs';
 
@@ -20,3 +22,11 @@ const { warnings } = await generateSW({
   swDest: 'dist/sw.js',
 });
 if (warnings.length > 0) throw new Error(`The app would not work offline:\n${warnings.join('\n')}`);
+
+// The server sends these in place of the originals to browsers that accept the encoding.
+for (const path of readdirSync('dist', { recursive: true })) {
+  if (!/\.(js|ttf)$/.test(path)) continue;
+  const content = readFileSync(`dist/${path}`);
+  writeFileSync(`dist/${path}.gz`, gzipSync(content, { level: 9 }));
+  writeFileSync(`dist/${path}.br`, brotliCompressSync(content));
+}
