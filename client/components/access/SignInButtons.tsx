@@ -1,6 +1,16 @@
 import type { SignInProvider } from '@salver/core/api/routes/auth';
 import { useState, type ReactNode } from 'react';
-import { Button, Divider, ReadView, Row, space, Stack, Text, useAction } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Divider,
+  ReadView,
+  Row,
+  space,
+  Stack,
+  Text,
+  useAction,
+} from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useRead } from '@/hooks/useRead';
 import { useText } from '@/hooks/useText';
