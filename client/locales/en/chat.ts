@@ -99,7 +99,7 @@ export const chat = {
     noDeviceHint: 'You stay in all your chats and can read new messages, but not the earlier ones.',
     lostDeviceTitle: 'Lost a linked device?',
     lostDeviceHint:
-      'Sign it out under Account, and it receives nothing more. Start afresh only if someone may have copied its key: you lose your earlier messages.',
+      'Sign it out under “Sign-in and devices”, and it receives nothing more. Start afresh only if someone may have copied its key: you lose your earlier messages.',
     reset: 'Start afresh',
     resetQuestion: 'Start afresh on this device?',
     resetWarning:

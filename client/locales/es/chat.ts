@@ -105,7 +105,7 @@ export const chat: typeof en = {
       'Sigues en todos tus chats y puedes leer los mensajes nuevos, pero no los anteriores.',
     lostDeviceTitle: '¿Has perdido un dispositivo vinculado?',
     lostDeviceHint:
-      'Cierra su sesión en Cuenta y no recibirá nada más. Empieza de cero solo si alguien ha podido copiar su clave: perderás los mensajes anteriores.',
+      'Cierra su sesión en «Acceso y dispositivos» y no recibirá nada más. Empieza de cero solo si alguien ha podido copiar su clave: perderás los mensajes anteriores.',
     reset: 'Empezar de cero',
     resetQuestion: '¿Empezar de cero en este dispositivo?',
     resetWarning:

@@ -104,7 +104,7 @@ export const chat: typeof en = {
       'Resti in tutte le tue chat e puoi leggere i nuovi messaggi, ma non quelli precedenti.',
     lostDeviceTitle: 'Hai perso un dispositivo collegato?',
     lostDeviceHint:
-      'Disconnettilo da Account e non riceverà più nulla. Ricomincia da zero solo se qualcuno può averne copiato la chiave: perderai i messaggi precedenti.',
+      'Disconnettilo da «Accesso e dispositivi» e non riceverà più nulla. Ricomincia da zero solo se qualcuno può averne copiato la chiave: perderai i messaggi precedenti.',
     reset: 'Ricomincia da zero',
     resetQuestion: 'Ricominciare da zero su questo dispositivo?',
     resetWarning:

@@ -87,11 +87,11 @@ export function createKeyDistributor(
 
   /** Returns the number of keys that the server stored. */
   async function uploadWrappedKeys(pendingKeys: PendingKeys['keys']): Promise<number> {
+    await keyPins.pinKeys(pendingKeys.flatMap(({ recipients }) => recipients));
     const keys = [];
     for (const { recipients, ...wrapped } of pendingKeys) {
       const key = await keyring.unwrapKey(wrapped);
       if (!key) continue;
-      await keyPins.pinKeys(recipients);
       const { conversationId, version } = key;
       for (const recipientKey of await keyring.wrapKey(key, recipients)) {
         keys.push({ ...recipientKey, conversationId, version });
@@ -107,6 +107,7 @@ export function createKeyDistributor(
     const { keys, blockedConversationIds } = await call('GET /chat/pending-keys', {});
     // This device lacks the active key of these groups, so fetching one creates a new version.
     for (const conversationId of blockedConversationIds) await fetchActiveKey(conversationId);
+    if (keys.length === 0) return;
     const storedCount = await uploadWrappedKeys(keys);
     if (storedCount > 0) await wrapPendingKeys();
   }
