@@ -15,7 +15,7 @@ const UNCOMPILED = [
   'color',
 ];
 
-const phone = (platform) => ({
+const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/client'],
@@ -35,5 +35,10 @@ const phone = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 
-// A test's first run also compiles the screens that it loads.
-export default { projects: ['ios', 'android'].map(phone), testTimeout: 180_000 };
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  // The first run of a test also compiles the screens that it loads.
+  testTimeout: 180_000,
+  // RTK Query keeps a 60 s eviction timer for each read after its screen unmounts.
+  forceExit: true,
+};

@@ -1,83 +1,95 @@
-import { DEFAULT_LOCALES, LANGUAGES, type Language } from '@salver/core/locales/catalogue';
+import {
+  DEFAULT_LOCALES,
+  LANGUAGES,
+  type KeyOf,
+  type Language,
+  type Translate,
+} from '@salver/core/locales/catalogue';
 import { useLocales } from 'expo-localization';
-import { createInstance, type i18n } from 'i18next';
+import { createInstance } from 'i18next';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 import { useStoredState } from '@/hooks/useStoredState';
-import { catalogue as english } from '@/locales/en';
+import type { catalogue as english } from '@/locales/en';
 import { requiredContext } from './requiredContext';
 
 export type LanguageChoice = Language | 'device';
 
-interface LanguageState {
+interface Translator {
   language: Language;
-  /** The language with the device's region, which decides how dates and numbers are written. */
+  translate: Translate<KeyOf<typeof english>>;
+}
+
+interface LanguageState extends Translator {
+  /** `language` with the device's region, which sets the date and number formats. */
   locale: string;
   choice: LanguageChoice;
-  choose(choice: LanguageChoice): void;
+  setChoice(choice: LanguageChoice): void;
 }
 
 const [LanguageContext, useLanguage] = requiredContext<LanguageState>('LanguageContext');
 export { useLanguage };
 
-const CATALOGUES: Record<Language, () => Promise<{ catalogue: typeof english }>> = {
-  en: async () => ({ catalogue: english }),
+/** Dynamic imports, so that the web app downloads only the catalogue in use. */
+const CATALOGUE_LOADERS: Record<Language, () => Promise<{ catalogue: typeof english }>> = {
+  en: () => import('@/locales/en'),
   es: () => import('@/locales/es'),
   it: () => import('@/locales/it'),
 };
 
-function translatorOf(language: Language, translation: typeof english): i18n {
-  const translator = createInstance({
+async function loadTranslator(language: Language): Promise<Translator> {
+  const { catalogue } = await CATALOGUE_LOADERS[language]();
+  const t = await createInstance().init({
     lng: language,
-    resources: { [language]: { translation } },
+    resources: { [language]: { translation: catalogue } },
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  void translator.init();
-  return translator;
+  return {
+    language,
+    translate: (key, values) =>
+      t(key as string, { count: values?.count as number, replace: values }),
+  };
 }
 
 export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
-  const [choice, choose, choiceRead] = useStoredState<LanguageChoice>('language', 'device');
-  const preferred = useLocales();
-  const [deviceLanguage = 'en'] = preferred.flatMap(({ languageCode }) =>
+  const [choice, setChoice, isChoiceLoaded] = useStoredState<LanguageChoice>('language', 'device');
+  const deviceLocales = useLocales();
+  const [deviceLanguage = 'en'] = deviceLocales.flatMap(({ languageCode }) =>
     LANGUAGES.filter((language) => language === languageCode),
   );
-  const wanted = choice === 'device' ? deviceLanguage : choice;
+  const selectedLanguage = choice === 'device' ? deviceLanguage : choice;
 
-  const [translator, setTranslator] = useState<i18n>();
-  const loaded = translator?.language as Language | undefined;
-  // A catalogue that could not be fetched is tried again when the connection returns.
-  const online = useOnline();
+  const [translator, setTranslator] = useState<Translator>();
+  const loadedLanguage = translator?.language;
+  const isOnline = useOnline();
   useEffect(() => {
-    if (!choiceRead || loaded === wanted) return;
-    let current = true;
-    CATALOGUES[wanted]().then(
-      ({ catalogue }) => current && setTranslator(translatorOf(wanted, catalogue)),
-      () => setTranslator((last) => last ?? translatorOf('en', english)),
-    );
+    if (!isChoiceLoaded || loadedLanguage === selectedLanguage) return;
+    let isCancelled = false;
+    loadTranslator(selectedLanguage)
+      .then((loaded) => {
+        if (!isCancelled) setTranslator(loaded);
+      })
+      // A failed download keeps the current language, and is retried when `isOnline` changes.
+      .catch(() => undefined);
     return () => {
-      current = false;
+      isCancelled = true;
     };
-  }, [choiceRead, loaded, wanted, online]);
+  }, [isChoiceLoaded, loadedLanguage, selectedLanguage, isOnline]);
 
   useEffect(() => {
-    if (Platform.OS === 'web' && loaded) document.documentElement.lang = loaded;
-  }, [loaded]);
+    if (Platform.OS === 'web' && loadedLanguage) document.documentElement.lang = loadedLanguage;
+  }, [loadedLanguage]);
 
-  const region = preferred[0]?.regionCode;
+  const region = deviceLocales[0]?.regionCode;
   const state = useMemo(() => {
-    const language = loaded ?? 'en';
-    const locale = region ? `${language}-${region}` : DEFAULT_LOCALES[language];
-    return { language, locale, choice, choose };
-  }, [loaded, region, choice, choose]);
+    if (!translator) return undefined;
+    const locale = region
+      ? `${translator.language}-${region}`
+      : DEFAULT_LOCALES[translator.language];
+    return { ...translator, locale, choice, setChoice };
+  }, [translator, region, choice, setChoice]);
 
-  if (!translator) return null;
-  return (
-    <I18nextProvider i18n={translator}>
-      <LanguageContext value={state}>{children}</LanguageContext>
-    </I18nextProvider>
-  );
+  return state && <LanguageContext value={state}>{children}</LanguageContext>;
 }

@@ -5,8 +5,10 @@ import { useAccount } from '@/contexts/AccountContext';
 import { ChatContext } from '@/contexts/ChatContext';
 import { useMembership } from '@/contexts/MembershipContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useObservable } from '@/hooks/useObservable';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import type { Chats } from '@/services/chat/startChats';
+import { isFirstScreenMounted } from '../navigation/lazyScreen';
 
 const IMPORT_RETRY_DELAY_MS = 5000;
 
@@ -22,8 +24,10 @@ function useChats(): Chats | undefined {
     .map(({ member }) => [member.id, member.role, member.active])
     .join();
   const [chats, setChats] = useState<Chats>();
+  const canStart = useObservable(isFirstScreenMounted);
 
   useEffect(() => {
+    if (!canStart) return;
     let isCancelled = false;
     let started: Chats | undefined;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -45,7 +49,7 @@ function useChats(): Chats | undefined {
       clearTimeout(retryTimer);
       started?.stop();
     };
-  }, [services, restartKey]);
+  }, [services, restartKey, canStart]);
 
   return chats;
 }

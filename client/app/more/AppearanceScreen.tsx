@@ -29,7 +29,7 @@ export default function AppearanceScreen(): ReactNode {
           label={t('shell.appearance.language')}
           hideLabel
           value={language.choice}
-          onChange={language.choose}
+          onChange={language.setChoice}
           options={[
             { value: 'device', label: t('shell.appearance.deviceLanguage') },
             // Each is named in itself, for someone who cannot read the current one.

@@ -18,7 +18,7 @@ import * as reports from '../reports/screens';
 import * as shifts from '../shifts/screens';
 import * as status from '../status/screens';
 import * as timesheets from '../timesheets/screens';
-import { loadable } from './loadable';
+import { createLazyScreen } from './lazyScreen';
 import type { ScreenDefinition, Screens } from './ScreenDefinition';
 
 interface Area {
@@ -62,6 +62,6 @@ export const registry: readonly RegisteredScreen[] = AREAS.flatMap(({ screens })
     useBadge: () => 0,
     ...definition,
     name: name as ScreenName,
-    Component: loadable(definition.load),
+    Component: createLazyScreen(definition.load),
   })),
 );

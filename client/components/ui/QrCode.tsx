@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { radius, space, themes } from './theme/tokens';
 
 interface QrCodeProps {
@@ -9,19 +8,23 @@ interface QrCodeProps {
   size?: number;
 }
 
-// Scanners want dark on light, in either theme.
+const QrCodeSvg = lazy(() => import('react-native-qrcode-svg'));
+
+// Scanners need dark modules on a light background, in either theme.
 const { colors } = themes.light;
 
 export function QrCode({ value, label, size = 192 }: QrCodeProps): ReactNode {
   return (
-    <View accessible role="img" aria-label={label} style={styles.paper}>
-      <QRCode value={value} size={size} color={colors.text} backgroundColor={colors.card} />
+    <View accessible role="img" aria-label={label} style={styles.container}>
+      <Suspense fallback={<View style={{ width: size, height: size }} />}>
+        <QrCodeSvg value={value} size={size} color={colors.text} backgroundColor={colors.card} />
+      </Suspense>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: {
+  container: {
     alignSelf: 'center',
     padding: space.lg,
     borderRadius: radius.dialog,

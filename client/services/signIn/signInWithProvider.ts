@@ -1,7 +1,6 @@
 import { requestLine } from '@salver/core/api/route';
 import type { SignInProvider } from '@salver/core/api/routes/auth';
 import { APP_SCHEME, RETURN_PATH } from '@salver/core/rules/signIn';
-import { loadAsync, makeRedirectUri } from 'expo-auth-session';
 import type { AppServices } from '../AppServices';
 import { openAuthorization } from './openAuthorization';
 import {
@@ -24,6 +23,8 @@ export async function signInWithProvider(
   // Fails with `offline` here, before the browser can open on a network error page.
   await api.call('GET /health');
 
+  // A dynamic import keeps the library out of the web app's first load.
+  const { loadAsync, makeRedirectUri } = await import('expo-auth-session');
   const { url } = requestLine('GET /auth/authorize/:provider', {
     params: { provider: provider.id },
   });
