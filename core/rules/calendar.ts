@@ -44,41 +44,67 @@ export function getCalendarRange(date: LocalDate): DateRange {
   return { from: weekOf(month.from).from, to: weekOf(month.to).to };
 }
 
-type Packed = Omit<CalendarPage, 'nextDate'>;
+type PackedShifts = Omit<CalendarPage, 'nextDate'>;
 
-/** Names each event and job title once, which halves what a busy month takes to send and store. */
-export function packShifts(shifts: CalendarShift[]): Packed {
-  const packed: Packed = { events: [], jobTitles: [], shifts: [] };
-  const positions = new Map<string, number>();
-  function positionIn<Entry>(list: Entry[], id: string, entry: Entry): number {
-    const position = positions.get(id) ?? list.push(entry) - 1;
-    positions.set(id, position);
-    return position;
+/**
+ * Lists each venue, event and job title once and omits default values, so that a busy month fits
+ * into one entry of the offline cache.
+ */
+export function packShifts(shifts: CalendarShift[]): PackedShifts {
+  const packed: PackedShifts = { venues: [], events: [], jobTitles: [], shifts: [] };
+  const indexById = new Map<string, number>();
+
+  /** Appends `entry` to `list` unless `id` is already listed, and returns its index. */
+  function addOnce<Entry>(list: Entry[], id: string, entry: Entry): number {
+    const index = indexById.get(id);
+    if (index !== undefined) return index;
+    indexById.set(id, list.length);
+    list.push(entry);
+    return list.length - 1;
   }
+
   for (const shift of shifts) {
-    const { eventId, eventName, draft, clientId, venueId, venueName, timeZone, ...rest } = shift;
-    const { approximate, jobTitleId, jobTitle, ...own } = rest;
-    const event = {
-      eventId,
-      eventName,
-      draft,
-      clientId,
-      venueId,
-      venueName,
-      timeZone,
-      approximate,
-    };
+    const { venueId, venueName, timeZone, approximate } = shift;
+    const { eventId, eventName, draft, clientId, jobTitleId, jobTitle } = shift;
+    const venue = addOnce(packed.venues, venueId, { venueId, venueName, timeZone, approximate });
     packed.shifts.push({
-      ...own,
-      event: positionIn(packed.events, eventId, event),
-      title: positionIn(packed.jobTitles, jobTitleId, { jobTitleId, jobTitle }),
+      id: shift.id,
+      date: shift.date,
+      startsAt: shift.startsAt,
+      endsAt: shift.endsAt,
+      headcount: shift.headcount,
+      accepted: shift.accepted,
+      event: addOnce(packed.events, eventId, { eventId, eventName, draft, clientId, venue }),
+      title: addOnce(packed.jobTitles, jobTitleId, { jobTitleId, jobTitle }),
+      seriesId: shift.seriesId ?? undefined,
+      offered: shift.offered || undefined,
+      cancelled: shift.cancelled || undefined,
+      openToAll: shift.openToAll || undefined,
+      mine: shift.mine,
     });
   }
   return packed;
 }
 
-export const unpackShifts = ({ events, jobTitles, shifts }: Packed): CalendarShift[] =>
-  shifts.map(
-    ({ event, title, ...own }) =>
-      ({ ...own, ...events[event], ...jobTitles[title] }) as CalendarShift,
-  );
+function getEntry<Entry>(list: Entry[], index: number): Entry {
+  const entry = list[index];
+  if (entry === undefined)
+    throw new RangeError(`Index ${index} exceeds list length ${list.length}`);
+  return entry;
+}
+
+export function unpackShifts({ venues, events, jobTitles, shifts }: PackedShifts): CalendarShift[] {
+  return shifts.map(({ event: eventIndex, title: titleIndex, ...shift }) => {
+    const { venue: venueIndex, ...event } = getEntry(events, eventIndex);
+    return {
+      ...shift,
+      ...event,
+      ...getEntry(venues, venueIndex),
+      ...getEntry(jobTitles, titleIndex),
+      seriesId: shift.seriesId ?? null,
+      offered: shift.offered ?? 0,
+      cancelled: shift.cancelled ?? false,
+      openToAll: shift.openToAll ?? false,
+    };
+  });
+}

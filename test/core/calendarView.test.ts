@@ -1,4 +1,4 @@
-import { getCalendarRange } from '@salver/core/rules/calendar';
+import { getCalendarRange, packShifts, unpackShifts } from '@salver/core/rules/calendar';
 import {
   CALENDAR_VIEWS,
   countSlots,
@@ -30,6 +30,33 @@ const buildShift = (values) => ({
 
 const filterIds = (shifts, filters) =>
   filterShifts(shifts.map(buildShift), filters, NOW).map(({ id }) => id);
+
+const anyShift = fc
+  .record({
+    eventIndex: fc.nat(5),
+    titleIndex: fc.nat(2),
+    id: fc.uuid(),
+    seriesId: fc.option(fc.uuid()),
+    offered: fc.nat(2),
+    cancelled: fc.boolean(),
+    openToAll: fc.boolean(),
+  })
+  .map(({ eventIndex, titleIndex, ...values }) =>
+    buildShift({
+      ...values,
+      eventId: `event-${eventIndex}`,
+      venueId: `venue-${eventIndex % 2}`,
+      jobTitleId: `title-${titleIndex}`,
+    }),
+  );
+
+test('shifts are unchanged after packing, JSON serialisation and unpacking', () => {
+  fc.assert(
+    fc.property(fc.array(anyShift), (shifts) => {
+      expect(unpackShifts(JSON.parse(JSON.stringify(packShifts(shifts))))).toEqual(shifts);
+    }),
+  );
+});
 
 test('the requested range contains every view of its date', () => {
   fc.assert(

@@ -1,30 +1,35 @@
 import { z } from 'zod';
 import { INVOLVEMENTS } from '../../rules/calendar';
-import { date, problem } from '../fields';
+import { date, id, problem } from '../fields';
 import type { RouteGroup } from '../route';
 import { shiftSummary } from './shared';
 
-const OF_EVENT = {
-  eventId: true,
-  eventName: true,
-  draft: true,
-  clientId: true,
-  venueId: true,
-  venueName: true,
-  timeZone: true,
-} as const;
-const OF_JOB_TITLE = { jobTitleId: true, jobTitle: true } as const;
-
+/** `venue`, `event` and `title` are indexes into `venues`, `events` and `jobTitles`. */
 const calendarPage = z.object({
-  events: z.array(shiftSummary.pick(OF_EVENT).extend({ approximate: z.boolean().optional() })),
-  jobTitles: z.array(shiftSummary.pick(OF_JOB_TITLE)),
-  /** In time order. `event` and `title` are positions in the two lists above. */
+  venues: z.array(
+    shiftSummary
+      .pick({ venueId: true, venueName: true, timeZone: true })
+      .extend({ approximate: z.boolean().optional() }),
+  ),
+  events: z.array(
+    shiftSummary
+      .pick({ eventId: true, eventName: true, draft: true, clientId: true })
+      .extend({ venue: z.number() }),
+  ),
+  jobTitles: z.array(shiftSummary.pick({ jobTitleId: true, jobTitle: true })),
+  /** In time order. An optional field is omitted if it is null, 0 or false. */
   shifts: z.array(
-    shiftSummary.omit({ ...OF_EVENT, ...OF_JOB_TITLE }).extend({
-      event: z.number(),
-      title: z.number(),
-      mine: z.enum(INVOLVEMENTS).optional(),
-    }),
+    shiftSummary
+      .pick({ id: true, date: true, startsAt: true, endsAt: true, headcount: true, accepted: true })
+      .extend({
+        event: z.number(),
+        title: z.number(),
+        seriesId: id('series').optional(),
+        offered: z.number().optional(),
+        cancelled: z.boolean().optional(),
+        openToAll: z.boolean().optional(),
+        mine: z.enum(INVOLVEMENTS).optional(),
+      }),
   ),
   /** The date of the caller's first shift after the range. */
   nextDate: z.string().nullable(),
