@@ -14,6 +14,7 @@ import { useCalendar } from './CalendarContext';
 import { DayNumber } from './DayNumber';
 import { StatusLegend } from './StatusLegend';
 import { STATUS_ICONS, STATUS_TONES } from './statusTones';
+import { SwipePager } from './SwipePager';
 import { useShiftText } from './useShiftText';
 import { WeekdayHeadings } from './WeekdayHeadings';
 
@@ -27,21 +28,23 @@ export function DayPicker(): ReactNode {
   const { view, selectedDate } = useCalendar();
   const range = view === 'month' ? getCalendarRange(selectedDate) : weekOf(selectedDate);
   return (
-    <Card gap={0} padding={space.xs}>
-      <WeekdayHeadings />
-      {chunks(datesIn(range), 7).map((week, index) => (
-        <Row key={week[0]} gap={0} style={index > 0 && styles.divided}>
-          {week.map((date) => (
-            <DayCell key={date} date={date} />
-          ))}
-        </Row>
-      ))}
-      {view === 'month' && (
-        <View style={[styles.divided, styles.legend]}>
-          <StatusLegend />
-        </View>
-      )}
-    </Card>
+    <SwipePager>
+      <Card gap={0} padding={space.xs}>
+        <WeekdayHeadings />
+        {chunks(datesIn(range), 7).map((week, index) => (
+          <Row key={week[0]} gap={0} style={index > 0 && styles.divided}>
+            {week.map((date) => (
+              <DayCell key={date} date={date} />
+            ))}
+          </Row>
+        ))}
+        {view === 'month' && (
+          <View style={[styles.divided, styles.legend]}>
+            <StatusLegend />
+          </View>
+        )}
+      </Card>
+    </SwipePager>
   );
 }
 

@@ -143,7 +143,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingRight: 6,
+    paddingRight: space.xs,
     borderRadius: radius.badge,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

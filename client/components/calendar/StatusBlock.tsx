@@ -32,7 +32,7 @@ export function StatusBlock({ status, selected, style, ...tapProps }: StatusBloc
 
 const useStyles = makeStyles(({ colors }) => ({
   block: {
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
     paddingVertical: 4,
     borderLeftWidth: 3,
     borderRadius: radius.badge,

@@ -125,13 +125,11 @@ function DayColumn({ date, onAddShift }: DayColumnProps): ReactNode {
   );
 }
 
-const COLUMN_GAP = 6;
-
 const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'column', width: '100%', minWidth: MIN_GRID_WIDTH },
   headings: {
     flexDirection: 'row',
-    gap: COLUMN_GAP,
+    gap: space.xs,
     marginHorizontal: space.gutter,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
@@ -143,6 +141,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.xs,
     borderRadius: radius.inner,
   },
-  columns: { flexDirection: 'row', gap: COLUMN_GAP },
-  column: { flex: 1, gap: COLUMN_GAP },
+  columns: { flexDirection: 'row', gap: space.xs },
+  column: { flex: 1, gap: space.sm },
 }));
