@@ -1,5 +1,6 @@
 import { VENUE } from '../support/agency';
 import {
+  clickButton,
   createEvent,
   fillEventForm,
   fillShiftDay,
@@ -9,8 +10,6 @@ import {
   selectCalendarView,
 } from './steps/scheduling';
 import { expect, test } from './support/fixtures';
-
-const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 test('Acceptance 10: a weekly shift on Monday and Wednesday for 4 weeks puts 8 shifts on the Calendar', async ({
   env,
@@ -207,4 +206,20 @@ test('an approximate venue becomes exact from the organiser’s own position', a
     params: { venueId: venue.id },
   });
   expect(savedVenue).toMatchObject({ ...VENUE, approximate: false, address: venue.address });
+});
+
+test('swiping the day strip to the left shows the next week', async ({ env, openScreen }) => {
+  const agency = await env.createAgency();
+  const page = await openScreen(await agency.createWorker(), 'Calendar', { device: 'phone' });
+  const { x, y } = await page.getByRole('button', { name: /^Saturday/ }).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await dispatchTouch('touchStart', [{ x: x + 20, y: y + 20 }]);
+  await dispatchTouch('touchMove', [{ x: x - 40, y: y + 20 }]);
+  await dispatchTouch('touchMove', [{ x: x - 120, y: y + 20 }]);
+  await dispatchTouch('touchEnd', []);
+
+  await expect(page.getByText('10 May – 16 May 2027')).toBeVisible();
 });

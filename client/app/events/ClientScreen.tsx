@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ClientEvents } from '@/components/clients/ClientEvents';
 import { ClientSheet } from '@/components/clients/ClientSheet';
 import { ClientVenues } from '@/components/clients/ClientVenues';
+import { ChargeRatesCard } from '@/components/documents/ChargeRatesCard';
 import {
   Button,
   Card,
@@ -65,6 +66,7 @@ export default function ClientScreen(): ReactNode {
               </Card>
             )}
             <ClientVenues clientId={clientId} />
+            <ChargeRatesCard clientId={clientId} />
             <ClientEvents clientId={clientId} />
             {client.events === 0 && (
               <Button

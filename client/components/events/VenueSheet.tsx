@@ -1,5 +1,6 @@
 import type { Place } from '@salver/core/api/routes/places';
 import type { Venue } from '@salver/core/api/routes/venues';
+import { distanceM } from '@salver/core/rules/geo';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { PlacePicker } from '@/components/places/PlacePicker';
@@ -19,6 +20,9 @@ import { useSend } from '@/hooks/useSend';
 import { useText } from '@/hooks/useText';
 import { ClientField } from './ClientField';
 import { SavedVenues } from './SavedVenues';
+
+/** A pin that moves less than this keeps its time zone, which may have been corrected by hand. */
+const MAX_PIN_ADJUSTMENT_M = 1000;
 
 interface VenueFormValues {
   position: Pick<Place, 'lat' | 'lng' | 'label' | 'approximate'> | null;
@@ -93,7 +97,8 @@ export function VenueSheet({
 
   function setPlace(place: Place, source: 'search' | 'pin'): void {
     form.setValue('position', place, { shouldDirty: true });
-    form.setValue('timeZone', place.timeZone);
+    const isAdjustment = position !== null && distanceM(position, place) < MAX_PIN_ADJUSTMENT_M;
+    if (!isAdjustment) form.setValue('timeZone', place.timeZone);
     if (source === 'search' || !form.getValues('address')) form.setValue('address', place.label);
   }
 

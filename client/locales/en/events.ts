@@ -149,6 +149,7 @@ export const events = {
     deleteTitle: 'Delete this draft?',
     deleteMessage: 'Its shifts are deleted with it. This cannot be undone.',
     deleted: 'Draft deleted',
+    cost: 'Cost and margin',
   },
   copy: {
     title: 'Copy to new dates',
@@ -170,7 +171,6 @@ export const events = {
     timeZone: 'Time zone',
     radius: 'Check-in radius',
     radiusHint: 'Leave it empty for the agency’s {{distance}}.',
-    positionRequired: 'Search for the place, paste a map link, or use your position.',
     approximateTitle: 'The venue’s pin is approximate',
     approximateMessage: 'Check-in may be refused at the door.',
     approximateBadge: 'Approximate pin',

@@ -153,6 +153,7 @@ export const events: typeof en = {
     deleteTitle: '¿Eliminar este borrador?',
     deleteMessage: 'Sus turnos se eliminan con él. No se puede deshacer.',
     deleted: 'Borrador eliminado',
+    cost: 'Coste y margen',
   },
   copy: {
     title: 'Copiar a otras fechas',
@@ -174,7 +175,6 @@ export const events: typeof en = {
     timeZone: 'Zona horaria',
     radius: 'Radio de fichaje',
     radiusHint: 'Déjalo vacío para usar los {{distance}} de la agencia.',
-    positionRequired: 'Busca el sitio, pega un enlace de mapa o usa tu posición.',
     approximateTitle: 'La ubicación del lugar es aproximada',
     approximateMessage: 'El fichaje podría rechazarse en la puerta.',
     approximateBadge: 'Ubicación aproximada',

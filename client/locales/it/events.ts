@@ -152,6 +152,7 @@ export const events: typeof en = {
     deleteTitle: 'Eliminare questa bozza?',
     deleteMessage: 'Anche i suoi turni vengono eliminati. Non si può tornare indietro.',
     deleted: 'Bozza eliminata',
+    cost: 'Costo e margine',
   },
   copy: {
     title: 'Copia in altre date',
@@ -173,7 +174,6 @@ export const events: typeof en = {
     timeZone: 'Fuso orario',
     radius: 'Raggio di timbratura',
     radiusHint: 'Lascia vuoto per usare i {{distance}} dell’agenzia.',
-    positionRequired: 'Cerca il luogo, incolla il link di una mappa o usa la tua posizione.',
     approximateTitle: 'La posizione della sede è approssimativa',
     approximateMessage: 'La timbratura potrebbe essere rifiutata all’ingresso.',
     approximateBadge: 'Posizione approssimativa',

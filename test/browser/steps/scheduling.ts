@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const clickButton = (scope, name) => getButton(scope, name).click();
 const getDialog = (page, name) => page.getByRole('dialog', { name, exact: true });
 const fillField = (scope, name, value) =>
   scope.getByRole('textbox', { name, exact: true }).fill(String(value));

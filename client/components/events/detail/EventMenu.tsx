@@ -1,5 +1,7 @@
 import type { FullEvent } from '@salver/core/api/routes/events';
-import { isWithin } from '@salver/core/rules/time';
+import { earlier, later } from '@salver/core/rules/recurrence';
+import { MAX_REPORT_DAYS } from '@salver/core/rules/reports';
+import { addDays, isWithin } from '@salver/core/rules/time';
 import { useState, type ReactNode } from 'react';
 import { useOpenChat } from '@/components/chat/useOpenChat';
 import { CrewBonusSheet } from '@/components/payroll/CrewBonusSheet';
@@ -22,6 +24,13 @@ export function EventMenu({ event }: { event: FullEvent }): ReactNode {
   const closeSheet = (): void => setOpenSheet(undefined);
   const { id: eventId, clientId, status, startDate, endDate } = event;
   const calendarDate = isWithin(today, { from: startDate, to: endDate }) ? today : startDate;
+  const hasStarted = status !== 'draft' && startDate <= today;
+  const lastWorkedDate = earlier(endDate, today);
+  const workedFilter = {
+    eventId,
+    from: later(startDate, addDays(lastWorkedDate, 1 - MAX_REPORT_DAYS)),
+    to: lastWorkedDate,
+  };
   return (
     <>
       <Menu>
@@ -39,6 +48,22 @@ export function EventMenu({ event }: { event: FullEvent }): ReactNode {
           title={t('events.detail.showOnCalendar')}
           onPress={() => navigate('Calendar', { date: calendarDate, eventId })}
         />
+        {hasStarted && (
+          <MenuRow
+            icon="clock"
+            tone="amber"
+            title={t('timesheets.title')}
+            onPress={() => navigate('Timesheets', workedFilter)}
+          />
+        )}
+        {hasStarted && isManager && (
+          <MenuRow
+            icon="bar-chart-2"
+            tone="green"
+            title={t('events.detail.cost')}
+            onPress={() => navigate('Reports', { ...workedFilter, view: 'jobTitle' })}
+          />
+        )}
         {isManager && event.accepted > 0 && (
           <MenuRow
             icon="gift"

@@ -5,7 +5,6 @@ import {
   type ShiftPattern,
   type ShiftPlan,
 } from '@salver/core/rules/shiftPlan';
-import { datesIn } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { JobTitleField } from '@/components/payroll/JobTitleField';
@@ -16,8 +15,6 @@ import { PlanPreview } from './PlanPreview';
 import { HeadcountField, HoursFields, WeekdaysField } from './ScheduleFields';
 import { TermsFields } from './TermsFields';
 import { toShiftPlan, type ShiftFormValues } from './values';
-
-const MAX_PREFILLED_DAYS = 7;
 
 interface ShiftPlanSheetProps {
   title: string;
@@ -61,13 +58,9 @@ export function ShiftPlanSheet({
   );
 
   function setPattern(pattern: ShiftPattern): void {
-    const { days, date, from, until, start, end, headcount } = form.getValues();
+    const { days, date, start, end, headcount } = form.getValues();
     if (pattern === 'custom' && days.length === 0) {
-      const dates = from && until > from ? datesIn({ from, to: until }) : [date];
-      const prefilledDays = dates
-        .slice(0, MAX_PREFILLED_DAYS)
-        .map((dayDate) => ({ date: dayDate, start, end, headcount }));
-      form.setValue('days', prefilledDays);
+      form.setValue('days', [{ date, start, end, headcount }]);
     }
     form.setValue('pattern', pattern, { shouldDirty: true });
   }
