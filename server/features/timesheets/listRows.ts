@@ -16,7 +16,14 @@ import { isAnyOf } from '../../platform/database/sql';
 import type { DB } from '../../platform/database/tables';
 import type { AgencyScope } from '../../platform/scope';
 import { isLocked } from '../payroll/lock';
-import { hasOpenDispute, rowIssues, rowState, selectRows, selectShifts } from './queries';
+import {
+  hasOpenDispute,
+  rowBreakMin,
+  rowIssues,
+  rowState,
+  selectRows,
+  selectShifts,
+} from './queries';
 
 async function requireRecord(
   { db }: AgencyScope,
@@ -51,53 +58,61 @@ export async function buildFilterCondition(
   return eb.and(conditions);
 }
 
-async function summarizeRows(
+interface MatchSummary {
+  /** The assignment ids of the requested page, in list order. */
+  pageIds: string[];
+  counts: Partial<TimesheetPage['counts']> | null;
+  durations: [durationMs: number, breakMin: number][] | null;
+}
+
+/** The CTE is materialized so that each row's state, the costly column, is computed once. */
+function summarizeMatches(
   scope: AgencyScope,
   condition: Expression<SqlBool>,
-): Promise<Pick<TimesheetPage, 'counts' | 'hours'>> {
-  const groups = await scope.db
-    .selectFrom(selectRows(scope).where(condition).as('matched'))
-    .select([
-      'state',
-      sql<number>`count(*)`.as('rowCount'),
-      sql<[durationMs: number, breakMin: number][] | null>`
-        json_agg(array[date_part('epoch', out_at - in_at) * 1000, break_min])
-        filter (where out_at is not null and coalesce(claim, 'accepted') = 'accepted')
-      `.as('durations'),
+  { state, limit }: TimesheetQuery,
+): Promise<MatchSummary> {
+  const matchedRows = selectRows(scope)
+    .where(condition)
+    .clearSelect()
+    .select(['assignments.id', 'assignments.shiftId', 'shifts.startsAt', 'members.name'])
+    .select(['inAt', 'outAt', 'claim', rowState.as('state'), rowBreakMin.as('breakMin')]);
+  const listedStates = state ? [state] : ROW_STATES;
+  return scope.db
+    .with(
+      (cte) => cte('matched').materialized(),
+      () => matchedRows,
+    )
+    .selectNoFrom([
+      sql<string[]>`array(
+        select id::text from matched where state = any(${listedStates})
+        order by array_position(${ROW_STATES}::text[], state), starts_at, shift_id, name, id
+        limit ${limit})`.as('pageIds'),
+      sql<MatchSummary['counts']>`(
+        select json_object_agg(state, row_count)
+        from (select state, count(*) as row_count from matched group by state) states
+      )`.as('counts'),
+      sql<MatchSummary['durations']>`(
+        select json_agg(array[date_part('epoch', out_at - in_at) * 1000, break_min]) from matched
+        where out_at is not null and coalesce(claim, 'accepted') = 'accepted'
+      )`.as('durations'),
     ])
-    .groupBy('state')
-    .execute();
-
-  const counts = { review: 0, clean: 0, open: 0, absent: 0, approved: 0 };
-  for (const { state, rowCount } of groups) counts[state] = rowCount;
-  const durations = groups.flatMap((group) => group.durations ?? []);
-  const hours = sumOf(durations, ([end, breakMin]) => paidHours({ start: 0, end }, breakMin));
-  return { counts, hours };
+    .executeTakeFirstOrThrow();
 }
 
 export async function getShift(scope: AgencyScope, shiftId: string): Promise<TimesheetShift> {
   return found(await selectShifts(scope).where('shifts.id', '=', shiftId).executeTakeFirst());
 }
 
-export async function listRows(
-  scope: AgencyScope,
-  { state, limit, ...filter }: TimesheetQuery,
-): Promise<TimesheetPage> {
-  const condition = await buildFilterCondition(scope, filter);
-  const rows = await selectRows(scope)
-    .where(condition)
-    .$if(state !== undefined, (query) => query.where(sql<boolean>`${rowState} = ${state}`))
-    .orderBy(sql`array_position(${ROW_STATES}::text[], ${rowState})`)
-    .orderBy('shifts.startsAt')
-    .orderBy('shifts.id')
-    .orderBy('members.name')
-    .orderBy('members.id')
-    .limit(limit)
-    .execute();
+export async function listRows(scope: AgencyScope, query: TimesheetQuery): Promise<TimesheetPage> {
+  const condition = await buildFilterCondition(scope, query);
+  const { pageIds, counts, durations } = await summarizeMatches(scope, condition, query);
+  const rows = await selectRows(scope).where(isAnyOf('assignments.id', pageIds)).execute();
+  const rowById = new Map(rows.map((row) => [row.assignmentId, row]));
   return {
-    rows,
-    ...(await summarizeRows(scope, condition)),
-    shift: filter.shiftId ? await getShift(scope, filter.shiftId) : null,
+    rows: pageIds.flatMap((id) => rowById.get(id) ?? []),
+    counts: { review: 0, clean: 0, open: 0, absent: 0, approved: 0, ...counts },
+    hours: sumOf(durations ?? [], ([end, breakMin]) => paidHours({ start: 0, end }, breakMin)),
+    shift: query.shiftId ? await getShift(scope, query.shiftId) : null,
   };
 }
 

@@ -17,12 +17,14 @@ export type RowQuery = SelectQueryBuilder<
 
 /**
  * Selects the worker's other payable attendances that overlap the current `attendances` row.
- * An approvable row lasts under 4 days, which bounds the index scan.
+ * An approvable row lasts under 4 days, which bounds the index scan. That bound is a subquery
+ * because row-level security keeps interval arithmetic out of index conditions.
  */
 export const overlappingAssignmentIds = sql<string>`
   select other.assignment_id from attendances other
   where other.member_id = attendances.member_id and other.id <> attendances.id
-    and other.in_at > attendances.in_at - interval '4 days' and other.in_at < attendances.out_at
+    and other.in_at > (select attendances.in_at - interval '4 days')
+    and other.in_at < attendances.out_at
     and other.out_at is not null and coalesce(other.claim, 'accepted') = 'accepted'
     and greatest(other.in_at, attendances.in_at) < least(other.out_at, attendances.out_at)`;
 
@@ -43,7 +45,7 @@ export const rowState = sql<RowState>`case
   when ${rowIssues} <> '{}' or ${isLocked('shifts.date')} then 'review'
   else 'clean' end`;
 
-const rowBreakMin = sql<number>`
+export const rowBreakMin = sql<number>`
   coalesce(attendances.unpaid_break_min, shifts.unpaid_break_min)`;
 
 const joinShiftTables = ({ db }: AgencyScope) =>
