@@ -1,6 +1,6 @@
 import { coverageTest, datesTouched, type WeeklyAvailability } from './availability';
 import { distanceM, type Point } from './geo';
-import { overlaps, weekOf, type LocalDate } from './time';
+import { overlaps, WEEK, weekOf, type LocalDate } from './time';
 import {
   isShortRest,
   lengthOf,
@@ -72,7 +72,7 @@ export const hasOtherOffer = (worker: WorkerProfile, shift: ShiftNeeds): boolean
   );
 
 function hasAvailability({ availability }: WorkerProfile): boolean {
-  return Object.values(availability).some((windows) => windows.length > 0);
+  return WEEK.some((weekday) => availability[weekday]?.length);
 }
 
 type Rules = Record<Obstacle, (worker: WorkerProfile) => boolean>;

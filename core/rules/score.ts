@@ -1,4 +1,4 @@
-import { eligibilityFor, lacking, type ShiftNeeds, type WorkerProfile } from './eligibility';
+import { eligibilityFor, type ShiftNeeds, type WorkerProfile } from './eligibility';
 import { distanceM } from './geo';
 import { HOUR, weekOf } from './time';
 import { timeInWeek, type WorkingTimeLimits } from './workingTime';
@@ -21,8 +21,12 @@ export interface Scored<Worker> {
   weekHours: number;
 }
 
-const shareHeld = (wanted: readonly string[], held: readonly string[]): number =>
-  wanted.length === 0 ? 1 : 1 - lacking(wanted, held).length / wanted.length;
+/** The share of `expected` that `actual` contains, or 1 if `expected` is empty. */
+function getMatchedShare(expected: readonly string[], actual: readonly string[]): number {
+  let matchCount = 0;
+  for (const name of expected) if (actual.includes(name)) matchCount += 1;
+  return expected.length === 0 ? 1 : matchCount / expected.length;
+}
 
 /** The scoring of one shift, prepared once for any number of workers. */
 export function scorerFor(
@@ -32,9 +36,9 @@ export function scorerFor(
   return (worker) => {
     const metres = worker.home ? distanceM(worker.home, shift.venue) : Infinity;
     const weekHours = timeInWeek(worker.commitments, week, ({ booked }) => booked) / HOUR;
-    const skills = SCORE_WEIGHTS.skills * shareHeld(shift.optionalSkills, worker.skills);
+    const skills = SCORE_WEIGHTS.skills * getMatchedShare(shift.optionalSkills, worker.skills);
     const languages =
-      SCORE_WEIGHTS.languages * shareHeld(shift.requiredLanguages, worker.languages);
+      SCORE_WEIGHTS.languages * getMatchedShare(shift.requiredLanguages, worker.languages);
     const distance = SCORE_WEIGHTS.distance * Math.max(0, 1 - metres / 1000 / worker.maxTravelKm);
     const fairness = SCORE_WEIGHTS.fairness * Math.max(0, 1 - weekHours / FULL_WEEK_HOURS);
     const total = skills + languages + distance + fairness;

@@ -21,6 +21,7 @@ import { PlanReviewView } from './PlanReviewView';
 import { usePlanActions } from './usePlanActions';
 
 const POLL_INTERVAL_MS = 400;
+const RELOAD_THROTTLE_MS = 1000;
 
 function PlanProgress({ plan }: { plan: Plan }): ReactNode {
   const t = useText();
@@ -87,15 +88,19 @@ export function PlanView({ planId }: { planId: string }): ReactNode {
   const format = useFormat();
   const { showSetup } = usePlanActions();
   const [skipReport, setSkipReport] = useState<SkipReport>();
-  const read = useRead('GET /plans/:planId', { params: { planId } }, { keep: 'never' });
+  const read = useRead(
+    'GET /plans/:planId',
+    { params: { planId } },
+    { keep: 'never', throttleMs: RELOAD_THROTTLE_MS },
+  );
   const { data: plan, reload } = read;
-  const shouldPoll = plan?.status === 'running' && !read.fetching;
+  const isRunning = plan?.status === 'running';
 
   useEffect(() => {
-    if (!shouldPoll) return;
-    const timer = setTimeout(reload, POLL_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [shouldPoll, reload, read.readAt]);
+    if (!isRunning) return;
+    const timer = setInterval(reload, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isRunning, reload]);
 
   if (read.refusal?.key === 'not_found') {
     return (
@@ -113,7 +118,16 @@ export function PlanView({ planId }: { planId: string }): ReactNode {
       {plan?.review ? (
         <PlanReviewView read={read} plan={plan} review={plan.review} onSkipped={setSkipReport} />
       ) : (
-        <Screen width="form" subtitle={plan && format.dateRange(plan.dates)}>
+        <Screen
+          width="form"
+          subtitle={plan && format.dateRange(plan.dates)}
+          footer={
+            plan &&
+            plan.status !== 'running' && (
+              <Button label={t('planner.newPlan')} variant="secondary" onPress={showSetup} />
+            )
+          }
+        >
           <ReadView read={read}>{(data) => <PlanStatus plan={data} />}</ReadView>
         </Screen>
       )}

@@ -1,4 +1,4 @@
-import { unique } from '@salver/core/collections';
+import { chunks, unique } from '@salver/core/collections';
 import {
   eligibilityFor,
   hasOtherOffer,
@@ -13,7 +13,10 @@ import {
   weeklyAllowance,
   type WorkingTimeLimits,
 } from '@salver/core/rules/workingTime';
-import type { PlanProblem, ProblemShift } from './solver/problem';
+import type { PlanProblem } from './solver/problem';
+
+/** Workers are scored in batches that fit the CPU cache. */
+const WORKER_BATCH_SIZE = 128;
 
 export interface StaffingData {
   shifts: (ShiftNeeds & SlotCounts)[];
@@ -35,36 +38,48 @@ function getRemainingHours(
   return remainingHours;
 }
 
-function scoreEligibleWorkers(
-  { workers, limits }: StaffingData,
-  shift: ShiftNeeds,
-): Pick<ProblemShift, 'workers' | 'scores'> {
-  const eligibility = eligibilityFor(shift, limits);
-  const scoreWorker = scorerFor(shift);
-  const workerIndexes: number[] = [];
-  const scores: number[] = [];
-  workers.forEach((worker, workerIndex) => {
-    if (!eligibility.admits(worker) || hasOtherOffer(worker, shift)) return;
-    workerIndexes.push(workerIndex);
-    scores.push(scoreWorker(worker).score.total);
-  });
-  return { workers: Int32Array.from(workerIndexes), scores: Float64Array.from(scores) };
+/** Returns the eligible worker indexes of each shift, with their scores. */
+function scoreCandidates({
+  shifts,
+  workers,
+  limits,
+}: StaffingData): { workerIndexes: number[]; scores: number[] }[] {
+  const results = shifts.map((shift) => ({
+    shift,
+    isEligible: eligibilityFor(shift, limits).admits,
+    scoreWorker: scorerFor(shift),
+    workerIndexes: [] as number[],
+    scores: [] as number[],
+  }));
+  for (const batch of chunks([...workers.keys()], WORKER_BATCH_SIZE)) {
+    for (const { shift, isEligible, scoreWorker, workerIndexes, scores } of results) {
+      for (const workerIndex of batch) {
+        const worker = workers[workerIndex]!;
+        if (!isEligible(worker) || hasOtherOffer(worker, shift)) continue;
+        workerIndexes.push(workerIndex);
+        scores.push(scoreWorker(worker).score.total);
+      }
+    }
+  }
+  return results;
 }
 
 /** Applies the eligibility and score rules to every worker and shift. A live offer blocks its time. */
 export function buildProblem(data: StaffingData): PlanProblem {
   const mondays = unique(data.shifts.map(({ date }) => weekOf(date).from));
+  const candidates = scoreCandidates(data);
   return {
     workerCount: data.workers.length,
     minRestHours: data.limits.minRestHours,
     remainingHours: mondays.map((monday) => getRemainingHours(data, monday)),
-    shifts: data.shifts.map((shift) => ({
+    shifts: data.shifts.map((shift, shiftIndex) => ({
       start: shift.start,
       end: shift.end,
       date: shift.date,
       weekIndex: mondays.indexOf(weekOf(shift.date).from),
       slotCount: openSlots(shift),
-      ...scoreEligibleWorkers(data, shift),
+      workers: new Int32Array(candidates[shiftIndex]!.workerIndexes),
+      scores: new Float64Array(candidates[shiftIndex]!.scores),
     })),
   };
 }

@@ -102,6 +102,11 @@ export class BlockModel {
     this.addConflictRows(candidates);
   }
 
+  /** The added candidates that have the same worker as `candidate`. */
+  listWorkerCandidates(candidate: number): number[] {
+    return this.workerCandidates.get(this.block.candidateWorker[candidate]!) ?? [];
+  }
+
   limitFilledSlots(maxFilledCount: number): void {
     const { shifts, slotCount } = this.block;
     this.solver.addRow(slotCount - maxFilledCount, Infinity, {

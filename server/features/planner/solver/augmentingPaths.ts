@@ -17,6 +17,22 @@ function includesWorker(path: Move | undefined, worker: number): boolean {
 }
 
 /**
+ * Returns the best candidate of `shiftIndex` whose worker is free. `cursors` holds, by shift, the
+ * number of leading candidates that earlier calls found busy, and those are not checked again.
+ */
+function findFreeCandidate(
+  plan: BlockPlan,
+  shiftIndex: number,
+  cursors: Int32Array,
+): number | undefined {
+  for (const candidate of plan.block.shiftCandidates[shiftIndex]!.subarray(cursors[shiftIndex])) {
+    if (plan.isWorkerFree(candidate)) return candidate;
+    cursors[shiftIndex]! += 1;
+  }
+  return undefined;
+}
+
+/**
  * Searches breadth-first for a chain of moves that fills a slot of `rootShift` and ends with a free
  * worker. Returns the last move. Skips the shifts in `visitedShifts`, and adds those it reaches.
  */
@@ -24,26 +40,33 @@ function findPath(
   plan: BlockPlan,
   rootShift: number,
   visitedShifts: Set<number>,
+  cursors: Int32Array,
 ): Move | undefined {
   const { shiftCandidates, candidateShift, candidateWorker } = plan.block;
-  const queue: { shiftIndex: number; path?: Move }[] = [{ shiftIndex: rootShift }];
-  visitedShifts.add(rootShift);
+  const queue: { shiftIndex: number; path: Move | undefined }[] = [];
 
+  /** Enqueues `shiftIndex`. Returns the move that completes `path` if a free worker can take it. */
+  function visitShift(shiftIndex: number, path?: Move): Move | undefined {
+    visitedShifts.add(shiftIndex);
+    queue.push({ shiftIndex, path });
+    const assigned = findFreeCandidate(plan, shiftIndex, cursors);
+    if (assigned === undefined) return undefined;
+    const worker = candidateWorker[assigned]!;
+    if (includesWorker(path, worker)) return undefined;
+    return { worker, assigned, released: NO_INDEX, previous: path };
+  }
+
+  const directMove = visitShift(rootShift);
+  if (directMove) return directMove;
   for (const { shiftIndex, path } of queue) {
     for (const assigned of shiftCandidates[shiftIndex]!) {
       const worker = candidateWorker[assigned]!;
-      if (plan.isWorkerFree(assigned) && !includesWorker(path, worker))
-        return { worker, assigned, released: NO_INDEX, previous: path };
-
       for (const released of plan.listBlockers(assigned)) {
         const releasedShift = candidateShift[released]!;
         if (visitedShifts.has(releasedShift) || !plan.isWorkerFree(assigned, released)) continue;
         if (includesWorker(path, worker)) continue;
-        visitedShifts.add(releasedShift);
-        queue.push({
-          shiftIndex: releasedShift,
-          path: { worker, assigned, released, previous: path },
-        });
+        const lastMove = visitShift(releasedShift, { worker, assigned, released, previous: path });
+        if (lastMove) return lastMove;
       }
     }
   }
@@ -61,12 +84,13 @@ function applyPath(plan: BlockPlan, lastMove: Move): void {
 
 /** Fills empty slots of `plan` by moving workers between shifts. No shift loses a filled slot. */
 export function fillByAugmentingPaths(plan: BlockPlan): void {
+  const cursors = new Int32Array(plan.block.shifts.length);
   // Shifts that a failed search reached have no path to a free worker, so they are not revisited.
   let exhaustedShifts = new Set<number>();
   for (const shiftIndex of plan.block.shifts.keys()) {
     while (plan.hasEmptySlot(shiftIndex)) {
       const visitedShifts = new Set(exhaustedShifts);
-      const path = findPath(plan, shiftIndex, visitedShifts);
+      const path = findPath(plan, shiftIndex, visitedShifts, cursors);
       if (!path) {
         exhaustedShifts = visitedShifts;
         break;

@@ -57,6 +57,10 @@ export function hasConflict(block: Block, candidateA: number, candidateB: number
   return overlaps(shiftA, shiftB) || isShortRest(shiftA, shiftB, block.minRestHours);
 }
 
+/** The most slots that a plan can fill, given an upper bound on its objective. */
+export const getSlotBound = (block: Block, objectiveBound: number): number =>
+  Math.min(block.slotCount, Math.floor(objectiveBound / block.slotValue + 1e-6));
+
 function buildCandidateTable(shifts: BlockShift[], workerCount: number): CandidateTable {
   const workerOffsets = new Int32Array(workerCount + 1);
   for (const { workers } of shifts) {
@@ -80,7 +84,10 @@ function buildCandidateTable(shifts: BlockShift[], workerCount: number): Candida
       candidateScore[candidate] = scores[entryIndex]!;
       return candidate;
     });
-    return candidates.sort((a, b) => candidateScore[b]! - candidateScore[a]! || a - b);
+    return candidates
+      .map((_, entryIndex) => entryIndex)
+      .sort((a, b) => scores[b]! - scores[a]! || workers[a]! - workers[b]!)
+      .map((entryIndex) => candidates[entryIndex]!);
   });
   return { candidateShift, candidateWorker, candidateScore, workerOffsets, shiftCandidates };
 }

@@ -2,7 +2,7 @@ import { sumOf, unique } from '@salver/core/collections';
 import type { Highs } from 'highs';
 import { fillByAugmentingPaths } from './augmentingPaths';
 import { planShiftByShift, type BlockPlan } from './BlockPlan';
-import { getShift, splitIntoBlocks } from './blocks';
+import { getShift, getSlotBound, splitIntoBlocks } from './blocks';
 import { searchIntegerPlans } from './integerSearch';
 import type { PlanProblem, PlanSolution } from './problem';
 import { solveRelaxation, type Relaxation } from './relaxation';
@@ -11,8 +11,6 @@ import { solveRelaxation, type Relaxation } from './relaxation';
 const MAX_EXACT_SLOT_COUNT = 50;
 const EXACT_SCORE_TOLERANCE = 1e-4;
 const RELATIVE_SCORE_TOLERANCE = 0.0005;
-/** From this many slots, a fraction of a slot in the LP optimum has no material effect on its score. */
-const MIN_LARGE_SLOT_COUNT = 1000;
 /** Above this size, the integer model of a whole block needs too much memory. */
 const MAX_INTEGER_CANDIDATE_COUNT = 100_000;
 const REPORT_INTERVAL_MS = 250;
@@ -39,22 +37,19 @@ interface Phase {
 
 const countCandidates = ({ plan }: BlockState): number => plan.block.candidateShift.length;
 
-function getSlotBound({ plan: { block }, objectiveBound }: BlockState): number {
-  return Math.min(block.slotCount, Math.floor(objectiveBound / block.slotValue + 1e-6));
-}
+const getStateSlotBound = ({ plan, objectiveBound }: BlockState): number =>
+  getSlotBound(plan.block, objectiveBound);
+
+const countSlotsBelowBound = (state: BlockState): number =>
+  getStateSlotBound(state) - state.plan.filledCount;
 
 function getScoreTolerance({ block, totalScore }: BlockPlan): number {
   const isExact = block.slotCount <= MAX_EXACT_SLOT_COUNT;
   return EXACT_SCORE_TOLERANCE + (isExact ? 0 : RELATIVE_SCORE_TOLERANCE * totalScore);
 }
 
-function isSolved(state: BlockState): boolean {
-  const { plan, objectiveBound, relaxation } = state;
-  const tolerance = getScoreTolerance(plan);
-  if (plan.filledCount < getSlotBound(state)) return false;
-  if (plan.objective >= objectiveBound - tolerance) return true;
-  if (!relaxation || plan.filledCount < MIN_LARGE_SLOT_COUNT) return false;
-  return plan.totalScore >= relaxation.fractionalScore - tolerance;
+function isSolved({ plan, objectiveBound }: BlockState): boolean {
+  return plan.objective >= objectiveBound - getScoreTolerance(plan);
 }
 
 function runRelaxation(state: BlockState, { highs, deadline, onPlan }: PhaseContext): void {
@@ -67,7 +62,7 @@ function searchCandidates(state: BlockState, context: PhaseContext, candidates: 
   return searchIntegerPlans(context.highs, state.plan, {
     ...context,
     candidates,
-    slotBound: getSlotBound(state),
+    slotBound: getStateSlotBound(state),
     scoreTolerance: getScoreTolerance(state.plan),
   });
 }
@@ -117,7 +112,7 @@ function buildSolution(
     shifts,
     filledCount: sumOf(states, ({ plan }) => plan.filledCount),
     totalScore: sumOf(states, ({ plan }) => plan.totalScore),
-    bound: sumOf(states, getSlotBound),
+    bound: sumOf(states, getStateSlotBound),
     scoreBound: sumOf(
       states,
       ({ plan, objectiveBound }) => objectiveBound - plan.filledCount * plan.block.slotValue,
@@ -148,7 +143,9 @@ export function solvePlan(
   }
 
   for (const { endProgress, run } of PHASES) {
-    const unsolved = states.filter((state) => !isSolved(state));
+    const unsolved = states
+      .filter((state) => !isSolved(state))
+      .sort((a, b) => countSlotsBelowBound(b) - countSlotsBelowBound(a));
     if (unsolved.length > 0) reportSolution();
     for (const [index, state] of unsolved.entries()) {
       const remainingMs = deadline - Date.now();
