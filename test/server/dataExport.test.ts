@@ -39,6 +39,10 @@ test("a member's export contains no data of a colleague", () => {
   expect(ownExport.Payslips).toMatchObject([{ Hours: 5, Total: 95 }]);
 });
 
+test("a member's export lists the shifts that the planner proposed them for", () => {
+  expect(ownExport['Proposed shifts']).toMatchObject([{ Event: 'Spring Gala' }]);
+});
+
 test("times are in the venue's zone", () => {
   expect(ownExport.Attendance[0]['Check-in']).toEqual(new Date('2027-04-20T18:00:00Z'));
 });

@@ -34,6 +34,7 @@ const ANONYMIZED_TABLES = [
   'members',
   'payLines',
   'payslips',
+  'plans',
   'punches',
   'rates',
 ];
@@ -50,6 +51,9 @@ const RETAINED_MEMBER_COLUMNS = [
   'deactivatedAt',
   'erasedAt',
 ];
+
+/** Tables that hold member ids inside JSON, which the catalog query cannot detect. */
+const JSON_REFERENCE_TABLES = ['plans'];
 
 const toCamelCase = (name) => name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
 
@@ -69,7 +73,7 @@ async function listMemberTables(db) {
       where confrelid <> 'events'::regclass
     )
     select oid::regclass::text as name from related`.execute(db);
-  return rows.map(({ name }) => toCamelCase(name)).sort();
+  return [...rows.map(({ name }) => toCamelCase(name)), ...JSON_REFERENCE_TABLES].sort();
 }
 
 test('the export covers every table that refers to a member', async () => {

@@ -124,6 +124,14 @@ async function insertWorkRecords(agency, worker) {
     actorId: agency.manager.id,
     reason: `Forgot ${SUBJECT.name}`,
   });
+  await agency.insert('plans', {
+    status: 'sent',
+    fromDate: shift.date,
+    toDate: shift.date,
+    slotCount: 1,
+    updatedAt: at,
+    entries: JSON.stringify([{ shiftId: shift.id, memberIds: [memberId] }]),
+  });
   return shift;
 }
 

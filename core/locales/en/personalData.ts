@@ -41,6 +41,7 @@ export const personalData = {
     notices: 'Notifications',
     auditLog: 'Change log',
     events: 'Events created',
+    plans: 'Proposed shifts',
     conversations: 'Chats',
     messages: 'Messages sent',
     files: 'Files',

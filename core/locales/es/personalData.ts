@@ -43,6 +43,7 @@ export const personalData: typeof en = {
     notices: 'Notificaciones',
     auditLog: 'Registro de cambios',
     events: 'Eventos creados',
+    plans: 'Turnos propuestos',
     conversations: 'Chats',
     messages: 'Mensajes enviados',
     files: 'Archivos',

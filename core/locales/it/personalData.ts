@@ -43,6 +43,7 @@ export const personalData: typeof en = {
     notices: 'Notifiche',
     auditLog: 'Registro modifiche',
     events: 'Eventi creati',
+    plans: 'Turni proposti',
     conversations: 'Chat',
     messages: 'Messaggi inviati',
     files: 'File',

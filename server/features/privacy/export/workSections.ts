@@ -1,4 +1,5 @@
 import type { ReviewFlag } from '@salver/core/rules/attendanceFlags';
+import { sql } from 'kysely';
 import {
   createSheet,
   formatPosition,
@@ -162,4 +163,29 @@ const events: ExportSection = {
   },
 };
 
-export const WORK_SECTIONS = [assignments, attendances, punches, pings, events];
+const plans: ExportSection = {
+  tables: ['plans'],
+  async buildSheet(context) {
+    const { scope, subject } = context;
+    const rows = await scope.db
+      .selectFrom('shifts')
+      .innerJoin('events', 'events.id', 'shifts.eventId')
+      .innerJoin('venues', 'venues.id', 'events.venueId')
+      .select(['events.name as eventName', 'venues.timeZone', 'startsAt', 'endsAt'])
+      .where('events.status', '<>', 'draft')
+      .where(
+        sql<boolean>`shifts.id in (
+          select (entry ->> 'shiftId')::uuid from plans, jsonb_array_elements(entries) as entry
+          where entry -> 'memberIds' ? ${subject.id})`,
+      )
+      .orderBy('startsAt')
+      .execute();
+    return createSheet(context, 'personalData.sheets.plans', rows, [
+      ...SHIFT_COLUMNS,
+      ['personalData.columns.from', 'dateTime', (row) => row.startsAt],
+      ['personalData.columns.to', 'dateTime', (row) => row.endsAt],
+    ]);
+  },
+};
+
+export const WORK_SECTIONS = [assignments, attendances, punches, pings, plans, events];
