@@ -2,7 +2,7 @@ import { groupBy } from '@salver/core/collections';
 import { getCalendarRange, unpackShifts } from '@salver/core/rules/calendar';
 import { filterShifts, getViewRange } from '@salver/core/rules/calendarView';
 import { isWithin, MINUTE, SECOND } from '@salver/core/rules/time';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Agenda } from '@/components/calendar/Agenda';
 import { CalendarContext, type CalendarState } from '@/components/calendar/CalendarContext';
 import { CalendarEmptyState } from '@/components/calendar/CalendarEmptyState';
@@ -14,7 +14,7 @@ import { useCalendarParams } from '@/components/calendar/useCalendarParams';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { OffersButton } from '@/components/shifts/OffersButton';
 import { ShiftDetail } from '@/components/shifts/ShiftDetail';
-import { ReadView, Screen, SidePane, useLayout } from '@/components/ui';
+import { IconButton, ReadView, Screen, SidePane, useLayout } from '@/components/ui';
 import { useCan } from '@/contexts/MembershipContext';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useNow } from '@/hooks/useNow';
@@ -35,6 +35,8 @@ export default function CalendarScreen(): ReactNode {
   const now = useNow(MINUTE);
   const params = useCalendarParams();
   const { view, date } = params;
+  const [areFiltersExpanded, setFiltersExpanded] = useState(false);
+  const filterCount = isOrganiser ? countActiveFilters(params.filters) : 0;
 
   const read = useRead('GET /calendar', { query: getCalendarRange(date) }, { throttleMs: SECOND });
   const firstSteps = useRead(
@@ -70,7 +72,7 @@ export default function CalendarScreen(): ReactNode {
   const emptyState = (
     <CalendarEmptyState
       nextShiftDate={nextShift?.date ?? read.data?.nextDate ?? null}
-      isFiltered={isOrganiser && countActiveFilters(params.filters) > 0}
+      isFiltered={filterCount > 0}
       onClearFilters={() => params.setFilters({})}
     />
   );
@@ -86,6 +88,15 @@ export default function CalendarScreen(): ReactNode {
         actions={
           <>
             {!isOrganiser && <OffersButton />}
+            {isOrganiser && layout === 'phone' && (
+              <IconButton
+                icon="filter"
+                label={t('calendar.filters')}
+                variant={areFiltersExpanded ? 'primary' : 'well'}
+                count={filterCount}
+                onPress={() => setFiltersExpanded(!areFiltersExpanded)}
+              />
+            )}
             <NotificationBell />
           </>
         }
@@ -97,7 +108,13 @@ export default function CalendarScreen(): ReactNode {
           )
         }
         fab={isOrganiser && { label: t('events.new'), onPress: openNewEvent }}
-        toolbar={<CalendarToolbar params={params} loadedShifts={loadedShifts} />}
+        toolbar={
+          <CalendarToolbar
+            params={params}
+            loadedShifts={loadedShifts}
+            areFiltersExpanded={areFiltersExpanded}
+          />
+        }
       >
         <ReadView read={read}>
           {() => <Body banner={banner} empty={checklist || emptyState} />}

@@ -1,26 +1,31 @@
 import type { CalendarShift } from '@salver/core/rules/calendar';
 import { CALENDAR_VIEWS } from '@salver/core/rules/calendarView';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, IconButton, Row, Segments, space, Stack, useLayout } from '@/components/ui';
+import { Chip, Row, Segments, space, Stack, useLayout } from '@/components/ui';
 import { useCan } from '@/contexts/MembershipContext';
 import { useText } from '@/hooks/useText';
 import { useCalendar } from './CalendarContext';
-import { CalendarFilterChips, countActiveFilters } from './CalendarFilterChips';
+import { CalendarFilterChips } from './CalendarFilterChips';
 import { RangeNavigator } from './RangeNavigator';
 import type { CalendarParams } from './useCalendarParams';
 
 interface CalendarToolbarProps {
   params: CalendarParams;
   loadedShifts: CalendarShift[];
+  /** Applies to phones only. Wider layouts always show the filters. */
+  areFiltersExpanded: boolean;
 }
 
-export function CalendarToolbar({ params, loadedShifts }: CalendarToolbarProps): ReactNode {
+export function CalendarToolbar({
+  params,
+  loadedShifts,
+  areFiltersExpanded,
+}: CalendarToolbarProps): ReactNode {
   const t = useText();
   const isPhone = useLayout() === 'phone';
   const isOrganiser = useCan('organise');
   const { today } = useCalendar();
-  const [areFiltersExpanded, setFiltersExpanded] = useState(false);
 
   const viewSegments = (
     <Segments
@@ -46,15 +51,6 @@ export function CalendarToolbar({ params, loadedShifts }: CalendarToolbarProps):
         <Row>
           {viewSegments}
           {todayChip}
-          {isOrganiser && (
-            <IconButton
-              icon="filter"
-              label={t('calendar.filters')}
-              variant={areFiltersExpanded ? 'primary' : 'well'}
-              count={countActiveFilters(params.filters)}
-              onPress={() => setFiltersExpanded(!areFiltersExpanded)}
-            />
-          )}
         </Row>
         {areFiltersExpanded && <View style={styles.phoneFilters}>{filterChips}</View>}
         <RangeNavigator />

@@ -124,7 +124,7 @@ const useStyles = makeStyles(({ colors }) => ({
   mark: {
     height: 18,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 3,
     borderRadius: radius.badge,
   },
   legend: { paddingTop: space.sm, paddingBottom: space.xs },
