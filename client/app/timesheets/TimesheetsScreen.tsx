@@ -6,7 +6,8 @@ import { AddRowSheet } from '@/components/timesheets/AddRowSheet';
 import { ApproveCleanButton, SelectionActions } from '@/components/timesheets/BulkActions';
 import { ReviewSheet } from '@/components/timesheets/ReviewSheet';
 import { RowList } from '@/components/timesheets/RowList';
-import { ScopeFilters, StateFilter } from '@/components/timesheets/TimesheetFilters';
+import { ScopeFilters } from '@/components/timesheets/TimesheetFilters';
+import { TimesheetSummary } from '@/components/timesheets/TimesheetSummary';
 import { useTimesheets } from '@/components/timesheets/useTimesheets';
 import {
   Banner,
@@ -16,10 +17,8 @@ import {
   ReadView,
   Screen,
   SearchField,
-  StatStrip,
   joinParts,
   useLayout,
-  type Stat,
 } from '@/components/ui';
 import { useCan } from '@/contexts/MembershipContext';
 import { useFormat } from '@/hooks/useFormat';
@@ -67,14 +66,6 @@ export default function TimesheetsScreen(): ReactNode {
         onPress={() => navigate.backTo('Payroll')}
       />
     );
-  }
-
-  function buildStats({ counts, hours }: TimesheetPage): Stat[] {
-    return [
-      { label: t('timesheets.stateFilters.review'), value: counts.review, tone: 'amber' },
-      { label: t('timesheets.stateFilters.approved'), value: counts.approved, tone: 'green' },
-      { label: t('common.hours'), value: format.number(hours) },
-    ];
   }
 
   const isFiltered = [state, filter.issue, filter.eventId, filter.jobTitleId, search].some(Boolean);
@@ -134,12 +125,7 @@ export default function TimesheetsScreen(): ReactNode {
               onRowPress={(row) => setParams({ assignmentId: row.assignmentId })}
               onEndReached={loadMore}
               empty={emptyState}
-              header={
-                <>
-                  <StatStrip stats={buildStats(page)} />
-                  <StateFilter state={state} counts={page.counts} />
-                </>
-              }
+              header={<TimesheetSummary page={page} state={state} />}
               footer={
                 rows.length === MAX_TIMESHEET_ROWS &&
                 matchCount > rows.length && (

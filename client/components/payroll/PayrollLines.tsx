@@ -2,6 +2,7 @@ import type { PayPeriod, PayrollLine } from '@salver/core/api/routes/payShapes';
 import type { Decimal } from '@salver/core/rules/money';
 import { hasDifferenceDue } from '@salver/core/rules/payPeriods';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   Avatar,
   Card,
@@ -22,6 +23,9 @@ import { useText } from '@/hooks/useText';
 import { getPayslipStatus, PayslipBadge } from './PayslipBadge';
 import { PersonCell } from './PersonCell';
 
+/** A table's header does not scroll, so in a shorter window it would leave no room for rows. */
+const MIN_TABLE_WINDOW_HEIGHT = 680;
+
 interface PayrollLinesProps {
   period: PayPeriod;
   lines: readonly PayrollLine[];
@@ -39,12 +43,13 @@ export function PayrollLines({ period, lines, ...listProps }: PayrollLinesProps)
   const formatMoney = useMoney();
   const navigate = useNavigate();
   const isWide = useLayout() === 'wide';
+  const { height } = useWindowDimensions();
   const showsDifference = hasDifferenceDue(period);
   const columns = useLineColumns(showsDifference);
   const openLine = (line: PayrollLine): void =>
     navigate('PayrollLine', { periodId: period.id, memberId: line.member.id });
 
-  if (isWide) {
+  if (isWide && height >= MIN_TABLE_WINDOW_HEIGHT) {
     return (
       <Table
         {...listProps}
@@ -120,7 +125,7 @@ function useLineColumns(showsDifference: boolean): Column<PayrollLine>[] {
       render: ({ overtimeHours }) => (overtimeHours > 0 ? format.hours(overtimeHours) : '—'),
     },
     buildMoneyColumn(t('payroll.gross'), (line) => line.gross),
-    buildMoneyColumn(t('payroll.bonuses'), (line) => line.bonuses),
+    { ...buildMoneyColumn(t('payroll.bonuses'), (line) => line.bonuses), flex: 1.4 },
     buildMoneyColumn(t('payroll.vouchers'), (line) => line.vouchers),
     {
       title: t('common.total'),

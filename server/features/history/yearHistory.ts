@@ -46,7 +46,10 @@ export async function getYearHistory(
     .orderBy('shifts.startsAt', 'desc')
     .execute();
   const approvedLines = await loadApprovedPay(scope, range, { memberId: member.id });
-  const unapprovedLines = await loadUnapprovedPay(scope, range, { memberId: member.id });
+  const hasUnapprovedWork = rows.some((row) => !row.approved && row.outAt !== null);
+  const unapprovedLines = hasUnapprovedWork
+    ? await loadUnapprovedPay(scope, range, { memberId: member.id })
+    : [];
   const unissuedLines = approvedLines.filter(
     ({ date }) => !allPayslips.some((period) => isWithin(date, period)),
   );
