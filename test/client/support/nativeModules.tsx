@@ -34,6 +34,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `salver://${path}`,
   getLinkingURL: jest.fn(),
+  openURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 
