@@ -52,7 +52,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactNode {
       </Tap>
       <SeriesLine dates={offer.dates} />
       <Divider />
-      <PayLine pay={offer.pay} />
+      <PayLine pay={offer.pay} shiftCount={offer.dates.length} />
       <OfferActions key={shift.id} offer={offer} />
     </Card>
   );

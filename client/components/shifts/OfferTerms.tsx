@@ -7,13 +7,21 @@ import { useMoney } from '@/hooks/useMoney';
 import { useText } from '@/hooks/useText';
 
 /** The estimated gross pay for the scheduled hours. */
-export function PayLine({ pay }: Pick<Offer, 'pay'>): ReactNode {
+export function PayLine({
+  pay,
+  shiftCount = 1,
+}: {
+  pay: Offer['pay'];
+  shiftCount?: number;
+}): ReactNode {
   const t = useText();
   const money = useMoney();
   return (
     <Row gap={space.md}>
       <Stack gap={0} grow>
-        <Text variant="label">{t('shifts.expectedPay')}</Text>
+        <Text variant="label">
+          {t(shiftCount > 1 ? 'shifts.expectedPayPerShift' : 'shifts.expectedPay')}
+        </Text>
         <Text variant="caption" tone="muted" tabular>
           {t('shifts.perHour', { rate: money(pay.hourlyRate) })}
         </Text>

@@ -78,7 +78,7 @@ export function WorkerShift({
         {(offer || isBooked) && (
           <>
             <Divider />
-            <PayLine pay={pay} />
+            <PayLine pay={pay} shiftCount={offer?.dates.length} />
           </>
         )}
         {offer && <OfferActions offer={offer} />}

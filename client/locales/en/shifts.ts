@@ -183,6 +183,7 @@ export const shifts = {
   checkAvailability: 'Check my availability',
   fromHome: '{{distance}} from home',
   expectedPay: 'Expected pay',
+  expectedPayPerShift: 'Expected pay per shift',
   perHour: '{{rate}} an hour, before tax',
   seriesOf: 'A series of {{count}} shifts',
   answerBy: 'Answer by {{time}}',

@@ -188,6 +188,7 @@ export const shifts: typeof en = {
   checkAvailability: 'Revisar mi disponibilidad',
   fromHome: 'a {{distance}} de casa',
   expectedPay: 'Paga prevista',
+  expectedPayPerShift: 'Paga prevista por turno',
   perHour: '{{rate}} brutos por hora',
   seriesOf: 'Serie de {{count}} turnos',
   answerBy: 'Responde antes del {{time}}',

@@ -186,6 +186,7 @@ export const shifts: typeof en = {
   checkAvailability: 'Controlla la disponibilità',
   fromHome: 'a {{distance}} da casa',
   expectedPay: 'Paga prevista',
+  expectedPayPerShift: 'Paga prevista a turno',
   perHour: '{{rate}} lordi all’ora',
   seriesOf: 'Serie di {{count}} turni',
   answerBy: 'Rispondi entro: {{time}}',
