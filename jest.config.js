@@ -11,6 +11,7 @@ const UNCOMPILED = [
   'immer',
   'react-redux',
   '@noble',
+  '@scure',
   'crypto-es',
   'color',
 ];

@@ -17,6 +17,7 @@ export function useNewMessageToast(chat: Chat | null): void {
     const isInChat = CHAT_ROUTES.includes(navigationRef.getCurrentRoute()?.name ?? '');
     if (isInChat || entry?.unreadCount || !navigate.canOpen('Conversation')) return;
     toast(t('chat.newMessageFrom', { name: senderName }), {
+      tone: 'blue',
       title: entry?.type === 'group' ? entry.name : undefined,
       action: {
         label: t('common.open'),
