@@ -81,7 +81,7 @@ export async function createDevPageServer({
   app.get('/mail', (_, reply) => reply.sendFile('mail.html'));
   app.get('/messages', (request) => {
     const { offset } = z.object({ offset: z.coerce.number().default(0) }).parse(request.query);
-    return mail.messages.slice(offset);
+    return { messages: mail.messages.slice(offset), totalCount: mail.messages.length };
   });
   app.get('/state', (_, reply) =>
     reply.header('access-control-allow-origin', '*').send(getState()),

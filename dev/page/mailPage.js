@@ -22,8 +22,9 @@ function addMessage({ to, subject, html }) {
 async function pollMessages() {
   try {
     const response = await fetch(`/messages?offset=${messageCount}`);
-    const messages = await response.json();
-    messageCount += messages.length;
+    const { messages, totalCount } = await response.json();
+    // `totalCount` falls to 0 when the runner restarts.
+    messageCount = totalCount;
     messages.forEach(addMessage);
   } finally {
     setTimeout(pollMessages, POLL_INTERVAL_MS);

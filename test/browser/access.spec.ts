@@ -22,7 +22,7 @@ test('Acceptance 1: single sign-on and Create agency lead a manager to the empty
   await signIn(page, TEST_LOGINS.manager);
   await createAgency(page, { name: 'Aurora Staffing' });
 
-  await expect(page.getByRole('heading', { name: 'Calendar', exact: true })).toBeVisible();
+  await expect(page.getByText('Create your first event')).toBeVisible();
   await page.getByRole('tab', { name: 'More' }).click();
   await expect(page.getByText('Manager', { exact: true })).toBeVisible();
   expect(await listMembers(env)).toEqual([{ name: 'Marta Moretti', role: 'manager' }]);

@@ -2,7 +2,7 @@ import type { Notice } from '@salver/core/api/routes/notices';
 import { noticeText } from '@salver/core/noticeText';
 import { TOPIC_OF } from '@salver/core/rules/noticeTopics';
 import type { ReactNode } from 'react';
-import { Card, Dot, IconTile, joinParts, Row, space, Stack, Text } from '@/components/ui';
+import { Card, Dot, IconTile, InfoLine, joinParts, Row, space, Stack, Text } from '@/components/ui';
 import { useAgo } from '@/hooks/useAgo';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
@@ -25,17 +25,13 @@ export function NoticeCard({ notice, onPress }: { notice: Notice; onPress(): voi
             <Text variant="title" weight={notice.read ? '500' : '700'} grow>
               {title}
             </Text>
-            <Text variant="caption" tone="muted">
-              {age}
-            </Text>
             {!notice.read && <Dot tone="blue" size={10} />}
           </Row>
           <Text tone="soft">{body}</Text>
-          {detail ? (
-            <Text variant="caption" tone="muted" tabular>
-              {detail}
-            </Text>
-          ) : null}
+          {detail ? <InfoLine icon="calendar">{detail}</InfoLine> : null}
+          <Text variant="caption" tone="muted">
+            {age}
+          </Text>
         </Stack>
       </Row>
     </Card>

@@ -35,7 +35,7 @@ export const access = {
   join: {
     title: 'Your invite',
     invited: 'You have been invited',
-    signInFirst: 'Sign in to join your agency with invite {{code}}.',
+    signInFirst: 'Sign in to join your agency.\nInvite code: {{code}}',
     worker: 'Get shift offers, check in at the venue and see your payslips.',
     coordinator: 'Plan events, book crews and follow attendance.',
     personal: 'This invite is for {{name}}. Accept it only if that is you.',

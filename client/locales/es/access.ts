@@ -37,7 +37,7 @@ export const access: typeof en = {
   join: {
     title: 'Tu invitación',
     invited: 'Tienes una invitación',
-    signInFirst: 'Inicia sesión para unirte a tu agencia con la invitación {{code}}.',
+    signInFirst: 'Inicia sesión para unirte a tu agencia.\nCódigo: {{code}}',
     worker: 'Recibe ofertas de turnos, ficha en el lugar y consulta tus nóminas.',
     coordinator: 'Planifica eventos, asigna equipos y sigue la asistencia.',
     personal: 'Esta invitación es para {{name}}. Acéptala solo si eres tú.',

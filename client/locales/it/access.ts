@@ -37,7 +37,7 @@ export const access: typeof en = {
   join: {
     title: 'Il tuo invito',
     invited: 'Hai ricevuto un invito',
-    signInFirst: 'Accedi per entrare nella tua agenzia con l’invito {{code}}.',
+    signInFirst: 'Accedi per entrare nella tua agenzia.\nCodice: {{code}}',
     worker: 'Ricevi offerte di turni, timbra in sede e consulta i tuoi cedolini.',
     coordinator: 'Pianifica eventi, assegna le squadre e segui le presenze.',
     personal: 'Questo invito è per {{name}}. Accettalo solo se sei tu.',
