@@ -1,5 +1,4 @@
 import { SCREEN_PATHS } from '@salver/core/screens';
-import { shell } from '../../client/locales/en/shell';
 
 /** Who opens each screen in the every-screen tests. Any screen not listed is the manager's. */
 const VIEWERS = {
@@ -34,6 +33,5 @@ export const getPathParams = (screen, allParams) =>
   );
 
 /** Matches the title of a screen that crashed, was not found, or failed to load. */
-export const FAILURE_TITLE = new RegExp(
-  `^(${[shell.crashTitle, shell.nothingHere, shell.couldNotLoad, shell.offlineTitle].join('|')})$`,
-);
+export const FAILURE_TITLE =
+  /^(This screen has stopped working|There is nothing here|This could not be loaded|No connection)$/;
