@@ -8,26 +8,32 @@ import type { MemberScope } from '../../platform/scope';
 import { openShiftsFor } from '../offers/openShifts';
 import { shiftSummaries } from './shiftSummaries';
 
-const MOST_DAYS = 62;
+const MAX_RANGE_DAYS = 62;
 
-const inTimeOrder = (a: CalendarShift, b: CalendarShift): number => {
-  for (const key of ['date', 'startsAt', 'eventName', 'jobTitle', 'id'] as const) {
-    if (a[key] !== b[key]) return a[key] < b[key] ? -1 : 1;
-  }
-  return 0;
-};
+const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
-interface Visible {
+const compareShifts = (a: CalendarShift, b: CalendarShift): number =>
+  compareText(a.date, b.date) || compareText(a.startsAt, b.startsAt) || compareText(a.id, b.id);
+
+interface VisibleShifts {
   shifts: CalendarShift[];
   next: { date: string } | undefined;
 }
 
-async function organisersShifts(scope: MemberScope, { from, to }: DateRange): Promise<Visible> {
+async function listOrganiserShifts(
+  scope: MemberScope,
+  { from, to }: DateRange,
+): Promise<VisibleShifts> {
   return {
     shifts: await shiftSummaries(scope)
       .select('venues.approximate')
       .where('shifts.date', '>=', from)
       .where('shifts.date', '<=', to)
+      .orderBy('shifts.date')
+      .orderBy('shifts.startsAt')
+      .orderBy('events.name')
+      .orderBy('jobTitles.name')
+      .orderBy('shifts.id')
       .execute(),
     next: await scope.db
       .selectFrom('shifts')
@@ -40,7 +46,7 @@ async function organisersShifts(scope: MemberScope, { from, to }: DateRange): Pr
   };
 }
 
-async function workersShifts(scope: MemberScope, range: DateRange): Promise<Visible> {
+async function listWorkerShifts(scope: MemberScope, range: DateRange): Promise<VisibleShifts> {
   const mine = shiftSummaries(scope)
     .innerJoin('assignments', 'assignments.shiftId', 'shifts.id')
     .select(sql<'accepted' | 'offered'>`assignments.state`.as('mine'))
@@ -57,7 +63,9 @@ async function workersShifts(scope: MemberScope, range: DateRange): Promise<Visi
   const ownIds = new Set(own.map(({ id }) => id));
   const open = (await openShiftsFor(scope, range)).filter(({ id }) => !ownIds.has(id));
   return {
-    shifts: [...own, ...open.map((shift) => ({ ...shift, mine: 'open' as const }))],
+    shifts: [...own, ...open.map((shift) => ({ ...shift, mine: 'open' as const }))].sort(
+      compareShifts,
+    ),
     next: await mine
       .where('shifts.date', '>', range.to)
       .where('shifts.cancelledAt', 'is', null)
@@ -68,10 +76,10 @@ async function workersShifts(scope: MemberScope, range: DateRange): Promise<Visi
 }
 
 export async function readCalendar(scope: MemberScope, range: DateRange): Promise<CalendarPage> {
-  if (daysBetween(range.from, range.to) >= MOST_DAYS) {
-    throw new Refusal('range_too_long', { days: MOST_DAYS });
+  if (daysBetween(range.from, range.to) >= MAX_RANGE_DAYS) {
+    throw new Refusal('range_too_long', { days: MAX_RANGE_DAYS });
   }
-  const visible = can(scope.member, 'organise') ? organisersShifts : workersShifts;
-  const { shifts, next } = await visible(scope, range);
-  return { ...packShifts(shifts.sort(inTimeOrder)), nextDate: next?.date ?? null };
+  const listShifts = can(scope.member, 'organise') ? listOrganiserShifts : listWorkerShifts;
+  const { shifts, next } = await listShifts(scope, range);
+  return { ...packShifts(shifts), nextDate: next?.date ?? null };
 }

@@ -80,15 +80,15 @@ export function reviewCandidates(
     const assignment = shift.places.get(worker.id);
     if (assignment && isOnCrew(assignment)) continue;
     const obstacles = obstaclesOf(worker);
-    (obstacles.length === 0 ? eligible : others).push({
-      ...scoreWorker(worker),
-      obstacles,
-      rank: null,
-    });
+    const { score, distanceM, weekHours } = scoreWorker(worker);
+    const group = obstacles.length === 0 ? eligible : others;
+    group.push({ worker, score, distanceM, weekHours, obstacles, rank: null });
   }
   eligible.sort(byRank);
   for (const [index, candidate] of eligible.entries()) candidate.rank = index + 1;
-  others.sort((a, b) => a.obstacles.length - b.obstacles.length || byRank(a, b));
+  if (show !== 'eligible') {
+    others.sort((a, b) => a.obstacles.length - b.obstacles.length || byRank(a, b));
+  }
 
   const listed = { eligible, others, all: [...eligible, ...others] }[show].filter(
     ({ worker, obstacles }) =>

@@ -24,34 +24,37 @@ export const commitmentTo = (
   booked: boolean,
 ): Commitment => ({ shiftId: id, date, start, end, booked });
 
+interface AvailabilityGroup {
+  availability: WeeklyAvailability;
+  profiles: Omit<RosterWorker, 'availability' | 'commitments'>[];
+}
+
+/**
+ * Loads the active workers, optionally restricted to `memberIds`. They arrive as one JSON array per
+ * distinct availability, because decoding a row per worker dominates the cost of a ranking.
+ */
 export async function loadWorkers(
   { db }: AgencyScope,
   memberIds?: readonly string[],
 ): Promise<RosterWorker[]> {
-  const rows = await db
-    .selectFrom('members')
-    .select(['id', 'name', 'skills', 'languages', 'homeArea', 'homeLat', 'homeLng', 'maxTravelKm'])
-    .select(['availability', 'unavailableDates', 'weeklyHoursCap', hasEmail, hasAccount])
-    .where('role', '=', 'worker')
-    .where('active', '=', true)
-    .$call((members) => (memberIds ? members.where(isAnyOf('id', memberIds)) : members))
-    .execute();
-  return rows.map((row) => ({
-    id: row.id,
-    name: row.name,
-    skills: row.skills,
-    languages: row.languages,
-    homeArea: row.homeArea,
-    home:
-      row.homeLat === null || row.homeLng === null ? null : { lat: row.homeLat, lng: row.homeLng },
-    maxTravelKm: row.maxTravelKm,
-    availability: row.availability as WeeklyAvailability,
-    unavailableDates: row.unavailableDates,
-    weeklyHoursCap: row.weeklyHoursCap,
-    hasEmail: row.hasEmail,
-    hasAccount: row.hasAccount,
-    commitments: [],
-  }));
+  const { rows } = await sql<AvailabilityGroup>`
+    select availability, json_agg(profile) as profiles
+    from members, lateral (
+      select id, name, skills, languages,
+        home_area as "homeArea",
+        case when home_lat is not null and home_lng is not null
+          then json_build_object('lat', home_lat, 'lng', home_lng) end as home,
+        max_travel_km as "maxTravelKm",
+        unavailable_dates as "unavailableDates",
+        weekly_hours_cap as "weeklyHoursCap",
+        ${hasEmail.expression} as "hasEmail",
+        ${hasAccount.expression} as "hasAccount"
+    ) as profile
+    where role = 'worker' and active and ${memberIds ? isAnyOf('members.id', memberIds) : sql`true`}
+    group by availability`.execute(db);
+  return rows.flatMap(({ availability, profiles }) =>
+    profiles.map((profile) => Object.assign(profile, { availability, commitments: [] })),
+  );
 }
 
 /** The active workers, or those of them named, with what they hold in the weeks of the shifts. */
@@ -84,7 +87,11 @@ export async function loadRoster(
 
   const byId = new Map(workers.map((worker) => [worker.id, worker]));
   for (const crew of crews) {
-    const commitment = commitmentTo({ ...crew, ...spanOf(crew) }, crew.state === 'accepted');
+    const { start, end } = spanOf(crew);
+    const commitment = commitmentTo(
+      { id: crew.id, date: crew.date, start, end },
+      crew.state === 'accepted',
+    );
     for (const memberId of crew.memberIds) byId.get(memberId)?.commitments.push(commitment);
   }
   return workers;

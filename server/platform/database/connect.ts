@@ -11,11 +11,19 @@ const DATE_ARRAY = 1182;
 const TEXT_ARRAY: number = 1009;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
 
+const WHOLE_SECOND_UTC = /^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d\+00$/;
+
+/** Shift times, read by the thousand, are whole seconds and need no round trip through `Date`. */
+function toIsoTimestamp(text: string): string {
+  if (WHOLE_SECOND_UTC.test(text)) return `${text.slice(0, 10)}T${text.slice(11, 19)}.000Z`;
+  return parseTimestamp(text).toISOString();
+}
+
 /** Dates stay strings, instants become ISO strings, and counts become numbers. */
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(DATE_ARRAY, getTypeParser(TEXT_ARRAY));
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, toIsoTimestamp);
 types.setTypeParser(builtins.INT8, Number);
 
 export function openPool(connectionString: string): pg.Pool {
