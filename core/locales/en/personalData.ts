@@ -42,6 +42,7 @@ export const personalData = {
     auditLog: 'Change log',
     events: 'Events created',
     plans: 'Proposed shifts',
+    auditActions: 'Changes made',
     conversations: 'Chats',
     messages: 'Messages sent',
     files: 'Files',

@@ -44,6 +44,7 @@ export const personalData: typeof en = {
     auditLog: 'Registro de cambios',
     events: 'Eventos creados',
     plans: 'Turnos propuestos',
+    auditActions: 'Cambios realizados',
     conversations: 'Chats',
     messages: 'Mensajes enviados',
     files: 'Archivos',

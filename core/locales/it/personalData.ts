@@ -44,6 +44,7 @@ export const personalData: typeof en = {
     auditLog: 'Registro modifiche',
     events: 'Eventi creati',
     plans: 'Turni proposti',
+    auditActions: 'Modifiche fatte',
     conversations: 'Chat',
     messages: 'Messaggi inviati',
     files: 'File',

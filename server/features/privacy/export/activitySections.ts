@@ -1,8 +1,10 @@
 import type { Facts } from '@salver/core/api/refusal';
+import type { Notice } from '@salver/core/api/routes/notices';
 import type { AuditAction } from '@salver/core/audit';
-import { noticeText } from '@salver/core/noticeText';
+import { noticeText, type NoticeText } from '@salver/core/noticeText';
 import { sql, type RawBuilder } from 'kysely';
 import { noticesWithNames } from '../../notices/queries';
+import { inSlices } from '../../staffImport/inSlices';
 import { createSheet, humanizeKey, type ExportSection } from './section';
 
 const formatFacts = (facts: Facts): string =>
@@ -24,7 +26,11 @@ const notices: ExportSection = {
       .where('memberId', '=', context.subject.id)
       .orderBy('position')
       .execute();
-    const rows = records.map((notice) => ({ ...notice, ...noticeText(notice, context) }));
+    // An organiser can have tens of thousands, so translation yields to other requests.
+    const rows: (Notice & NoticeText)[] = [];
+    await inSlices(records, (slice) => {
+      rows.push(...slice.map((notice) => ({ ...notice, ...noticeText(notice, context) })));
+    });
     return createSheet(context, 'personalData.sheets.notices', rows, [
       ['personalData.columns.at', 'dateTime', (row) => row.createdAt],
       ['personalData.columns.title', 'text', (row) => row.title],
@@ -38,23 +44,44 @@ const auditLog: ExportSection = {
   tables: ['auditLog'],
   async buildSheet(context) {
     const { scope, subject, t } = context;
-    const entries = await scope.db
+    const rows = await scope.db
       .selectFrom('auditLog')
       .leftJoin('members', 'members.id', 'auditLog.actorId')
-      .select(['at', 'action', 'memberId', 'facts', 'reason', 'members.name as actorName'])
-      .where((eb) => eb.or({ memberId: subject.id, actorId: subject.id }))
+      .select(['at', 'action', 'facts', 'reason', 'members.name as actorName'])
+      .where('memberId', '=', subject.id)
       .orderBy('auditLog.id')
       .execute();
-    // The details of an action on another member are that member's data.
-    const rows = entries.map((entry) =>
-      entry.memberId === subject.id ? entry : { ...entry, facts: {}, reason: '' },
-    );
     return createSheet(context, 'personalData.sheets.auditLog', rows, [
       ['personalData.columns.at', 'dateTime', (row) => row.at],
       ['documents.kind', 'text', (row) => t(`personalData.actions.${row.action as AuditAction}`)],
       ['personalData.columns.actor', 'text', (row) => row.actorName],
       ['personalData.columns.reason', 'text', (row) => row.reason],
       ['documents.detail', 'text', (row) => formatFacts(row.facts as Facts)],
+    ]);
+  },
+};
+
+// An organiser's actions are counted by day, since their details are other members' data.
+const auditActions: ExportSection = {
+  tables: ['auditLog'],
+  async buildSheet(context) {
+    const { scope, subject, t } = context;
+    const rows = await scope.db
+      .selectFrom('auditLog')
+      .select([
+        sql<string>`(at at time zone ${scope.agency.timeZone})::date`.as('date'),
+        'action',
+        sql<number>`count(*)`.as('entryCount'),
+      ])
+      .where('actorId', '=', subject.id)
+      .groupBy(['date', 'action'])
+      .orderBy('date')
+      .orderBy('action')
+      .execute();
+    return createSheet(context, 'personalData.sheets.auditActions', rows, [
+      ['documents.date', 'date', (row) => row.date],
+      ['documents.kind', 'text', (row) => t(`personalData.actions.${row.action as AuditAction}`)],
+      ['documents.quantity', 'number', (row) => row.entryCount],
     ]);
   },
 };
@@ -119,4 +146,4 @@ const files: ExportSection = {
   },
 };
 
-export const ACTIVITY_SECTIONS = [notices, auditLog, conversations, messages, files];
+export const ACTIVITY_SECTIONS = [notices, auditLog, auditActions, conversations, messages, files];

@@ -43,9 +43,11 @@ export function createSheet<Row extends object>(
   rows: readonly Row[],
   columns: ExportColumn<NoInfer<Row>>[],
 ): Table {
+  const yesText = t('personalData.yes');
+  const noText = t('personalData.no');
   function getCellValue(row: Row, [, kind, getValue]: ExportColumn<Row>): CellValue {
     const value = getValue(row);
-    if (typeof value === 'boolean') return t(value ? 'personalData.yes' : 'personalData.no');
+    if (typeof value === 'boolean') return value ? yesText : noText;
     if (kind !== 'dateTime' || !value) return value;
     const timeZone = 'timeZone' in row ? String(row.timeZone) : scope.agency.timeZone;
     return wallClock(toInstant(String(value)), timeZone);
