@@ -10,6 +10,7 @@ import { SitePlan } from './SitePlan';
 import { useCamera } from './useCamera';
 
 const NO_PINS: readonly MapPin[] = [];
+const CONTROLS_HEIGHT = 160;
 
 /** The one map: Google's where there is a key and a connection, and otherwise the site plan. */
 export function VenueMap(props: VenueMapProps): ReactNode {
@@ -39,32 +40,35 @@ function MeasuredMap({
   const { camera, onCamera } = control;
   const surface = { ...map, ...control };
   const selected = pins.find(({ id }) => id === map.selectedId);
+  const hasSpaceForControls = map.size.height - top - bottom >= CONTROLS_HEIGHT;
   return (
     <>
       <GoogleSurface {...surface} fallback={<SitePlan {...surface} />} />
       {selected && <PinCallout pin={selected} camera={camera} size={map.size} />}
-      <Stack gap={space.sm} style={[styles.controls, { top: top + space.md }]}>
-        <IconButton
-          variant="raised"
-          icon="plus"
-          label={t('shell.map.zoomIn')}
-          disabled={camera.zoom >= ZOOM.max}
-          onPress={() => onCamera(zoomed(camera, 1))}
-        />
-        <IconButton
-          variant="raised"
-          icon="minus"
-          label={t('shell.map.zoomOut')}
-          disabled={camera.zoom <= ZOOM.min}
-          onPress={() => onCamera(zoomed(camera, -1))}
-        />
-        <IconButton
-          variant="raised"
-          icon="maximize"
-          label={t('shell.map.recentre')}
-          onPress={recentre}
-        />
-      </Stack>
+      {hasSpaceForControls && (
+        <Stack gap={space.sm} style={[styles.controls, { top: top + space.md }]}>
+          <IconButton
+            variant="raised"
+            icon="plus"
+            label={t('shell.map.zoomIn')}
+            disabled={camera.zoom >= ZOOM.max}
+            onPress={() => onCamera(zoomed(camera, 1))}
+          />
+          <IconButton
+            variant="raised"
+            icon="minus"
+            label={t('shell.map.zoomOut')}
+            disabled={camera.zoom <= ZOOM.min}
+            onPress={() => onCamera(zoomed(camera, -1))}
+          />
+          <IconButton
+            variant="raised"
+            icon="maximize"
+            label={t('shell.map.recentre')}
+            onPress={recentre}
+          />
+        </Stack>
+      )}
     </>
   );
 }
