@@ -13,6 +13,9 @@ create table charge_rates (
 );
 call isolate('charge_rates');
 
+-- The dashboard excludes the shifts of these events.
+create index events_drafts on events (agency_id) where status = 'draft';
+
 create type file_status as enum ('pending', 'ready', 'failed');
 
 -- An export or an upload. The row of an export is inserted as `pending` and tracks its progress.

@@ -10,6 +10,10 @@ export type ShiftQuery = SelectQueryBuilder<
   ShiftSummary
 >;
 
+/** A condition on `shifts`. With a join instead, the planner scans all of the agency's events. */
+export const isPublishedShift = sql<boolean>`
+  shifts.event_id not in (select id from events where status = 'draft')`;
+
 /** Every shift as a `ShiftSummary`, drafts included. Callers add their conditions and columns. */
 export const shiftSummaries = ({ db, now }: AgencyScope): ShiftQuery =>
   db

@@ -4,7 +4,7 @@ import { addDays, localDate, toIso, type LocalDate } from '@salver/core/rules/ti
 import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
-import { presenceCounts } from '../attendance/presenceCounts';
+import { countPresence } from '../attendance/presenceCounts';
 import { shiftSummaries } from '../calendar/shiftSummaries';
 import { matchShifts } from '../reports/shiftFilter';
 import { getPendingSummary } from '../timesheets/listRows';
@@ -42,7 +42,7 @@ export async function loadAttention(scope: AgencyScope): Promise<Attention> {
   const today = localDate(scope.now, scope.agency.timeZone);
   // A shift in progress can be dated yesterday, or tomorrow at a venue in another time zone.
   const range = { from: addDays(today, -1), to: addDays(today, 1) };
-  const { total } = await presenceCounts(scope, { range });
+  const { total } = await countPresence(scope, { range });
   return {
     ...(await getPendingSummary(scope)),
     notArrivedCount: total.not_arrived,

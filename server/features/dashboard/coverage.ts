@@ -2,20 +2,15 @@ import type { LocalDate } from '@salver/core/rules/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../platform/database/tables';
 import type { AgencyScope } from '../../platform/scope';
+import { isPublishedShift } from '../calendar/shiftSummaries';
 import { matchShifts, type ShiftFilter } from '../reports/shiftFilter';
 
 export const acceptedCount = sql<number>`(select count(*) from assignments
   where assignments.shift_id = shifts.id and assignments.state = 'accepted')`;
 
 /** The shifts that are neither drafts nor cancelled. */
-export const selectActiveShifts = ({
-  db,
-}: AgencyScope): SelectQueryBuilder<DB, 'shifts' | 'events', object> =>
-  db
-    .selectFrom('shifts')
-    .innerJoin('events', 'events.id', 'shifts.eventId')
-    .where('events.status', '<>', 'draft')
-    .where('shifts.cancelledAt', 'is', null);
+export const selectActiveShifts = ({ db }: AgencyScope): SelectQueryBuilder<DB, 'shifts', object> =>
+  db.selectFrom('shifts').where(isPublishedShift).where('shifts.cancelledAt', 'is', null);
 
 export async function loadCoverageByDate(
   scope: AgencyScope,

@@ -1,12 +1,13 @@
 import { found } from '@salver/core/api/refusal';
-import type { DailyKpis, Dashboard } from '@salver/core/api/routes/dashboard';
+import type { Dashboard, Kpis } from '@salver/core/api/routes/dashboard';
 import { groupBy } from '@salver/core/collections';
 import { sumKpis } from '@salver/core/rules/kpis';
 import { sumMoney, type Decimal } from '@salver/core/rules/money';
 import { payTotals } from '@salver/core/rules/pay';
-import { datesIn, localDate, type LocalDate } from '@salver/core/rules/time';
+import { addDays, datesIn, localDate, type LocalDate } from '@salver/core/rules/time';
+import type { Afterwards } from '../../platform/feature';
 import type { AgencyScope } from '../../platform/scope';
-import { presenceCounts } from '../attendance/presenceCounts';
+import { countPresence } from '../attendance/presenceCounts';
 import { adjustmentsIn } from '../payroll/adjustments';
 import { loadUnapprovedPay } from '../payroll/pricedWork';
 import { validateFilter, type ShiftFilter } from '../reports/shiftFilter';
@@ -14,41 +15,14 @@ import { loadWorkTotals, type WorkTotal } from '../reports/workTotals';
 import { loadCoverageByDate } from './coverage';
 import { loadScheduledPay } from './scheduledPay';
 
-/** Returns a function from a date to the sum of the `items` of that date. */
+type ByDate<Value> = (date: LocalDate) => Value;
+
 function sumByDate(
   items: { date: LocalDate; gross: Decimal }[],
   currency: string,
-): (date: LocalDate) => Decimal {
+): ByDate<Decimal> {
   const itemsByDate = groupBy(items, ({ date }) => date);
   return (date) => sumMoney(itemsByDate.get(date)?.map(({ gross }) => gross) ?? [], currency);
-}
-
-async function loadDailyKpis(
-  scope: AgencyScope,
-  filter: ShiftFilter,
-  approvedWork: WorkTotal<'date'>[],
-): Promise<DailyKpis[]> {
-  const { currency } = scope.agency;
-  const coverage = await loadCoverageByDate(scope, filter);
-  const presence = await presenceCounts(scope, { range: filter, eventId: filter.eventId });
-  // Adjustments belong to no event.
-  const adjustments = filter.eventId ? [] : await adjustmentsIn(scope, filter);
-  const adjustmentCosts = adjustments.map(({ date, amount }) => ({ date, gross: amount }));
-  const getCost = sumByDate([...approvedWork, ...adjustmentCosts], currency);
-  const getUnapprovedCost = sumByDate(await loadUnapprovedPay(scope, filter, filter), currency);
-  const getScheduledCost = sumByDate(await loadScheduledPay(scope, filter), currency);
-
-  return datesIn(filter).map((date) => ({
-    date,
-    accepted: coverage.get(date)?.accepted ?? 0,
-    headcount: coverage.get(date)?.headcount ?? 0,
-    cost: getCost(date),
-    unapprovedCost: getUnapprovedCost(date),
-    scheduledCost: getScheduledCost(date),
-    onTime: presence.by.get(date)?.present ?? 0,
-    late: presence.by.get(date)?.late ?? 0,
-    absent: presence.by.get(date)?.absent ?? 0,
-  }));
 }
 
 async function sumByJobTitle(
@@ -65,20 +39,88 @@ async function sumByJobTitle(
     .sort((a, b) => Number(b.cost) - Number(a.cost));
 }
 
-async function loadToday(scope: AgencyScope, eventId?: string): Promise<Dashboard['today']> {
-  const today = localDate(scope.now, scope.agency.timeZone);
-  const { total } = await presenceCounts(scope, { range: { from: today, to: today }, eventId });
-  return { ...total, present: total.present + total.late, notArrived: total.not_arrived };
+async function loadWorkedCosts(
+  scope: AgencyScope,
+  filter: ShiftFilter,
+): Promise<{
+  getKpis: ByDate<Pick<Kpis, 'cost' | 'unapprovedCost'>>;
+  jobTitles: Dashboard['jobTitles'];
+}> {
+  const { currency } = scope.agency;
+  const approvedWork = await loadWorkTotals(scope, filter, ['date', 'jobTitleId']);
+  // Adjustments belong to no event.
+  const adjustments = filter.eventId ? [] : await adjustmentsIn(scope, filter);
+  const adjustmentCosts = adjustments.map(({ date, amount }) => ({ date, gross: amount }));
+  const getCost = sumByDate([...approvedWork, ...adjustmentCosts], currency);
+  const getUnapprovedCost = sumByDate(await loadUnapprovedPay(scope, filter, filter), currency);
+  return {
+    getKpis: (date) => ({ cost: getCost(date), unapprovedCost: getUnapprovedCost(date) }),
+    jobTitles: await sumByJobTitle(scope, approvedWork),
+  };
 }
 
-export async function loadDashboard(scope: AgencyScope, filter: ShiftFilter): Promise<Dashboard> {
-  await validateFilter(scope, filter);
-  const approvedWork = await loadWorkTotals(scope, filter, ['date', 'jobTitleId']);
-  const days = await loadDailyKpis(scope, filter, approvedWork);
+async function loadSchedule(
+  scope: AgencyScope,
+  filter: ShiftFilter,
+): Promise<{ getKpis: ByDate<Pick<Kpis, 'accepted' | 'headcount' | 'scheduledCost'>> }> {
+  const coverage = await loadCoverageByDate(scope, filter);
+  const getScheduledCost = sumByDate(await loadScheduledPay(scope, filter), scope.agency.currency);
   return {
-    days,
-    totals: sumKpis(days, scope.agency.currency),
-    jobTitles: await sumByJobTitle(scope, approvedWork),
-    today: await loadToday(scope, filter.eventId),
+    getKpis: (date) => ({
+      accepted: coverage.get(date)?.accepted ?? 0,
+      headcount: coverage.get(date)?.headcount ?? 0,
+      scheduledCost: getScheduledCost(date),
+    }),
+  };
+}
+
+async function loadAttendance(
+  scope: AgencyScope,
+  { from, to, eventId }: ShiftFilter,
+): Promise<{
+  getKpis: ByDate<Pick<Kpis, 'onTime' | 'late' | 'absent'>>;
+  today: Dashboard['today'];
+}> {
+  const today = localDate(scope.now, scope.agency.timeZone);
+  // Nobody is present or absent yet on a later date, even at a venue in another time zone.
+  const tomorrow = addDays(today, 1);
+  const range = { from, to: to < tomorrow ? to : tomorrow };
+  const { byDate } = await countPresence(scope, { range, eventId });
+  const { total } = await countPresence(scope, { range: { from: today, to: today }, eventId });
+  return {
+    getKpis: (date) => ({
+      onTime: byDate.get(date)?.present ?? 0,
+      late: byDate.get(date)?.late ?? 0,
+      absent: byDate.get(date)?.absent ?? 0,
+    }),
+    today: { ...total, present: total.present + total.late, notArrived: total.not_arrived },
+  };
+}
+
+/** The three parts are independent, so they load concurrently in separate transactions. */
+export async function loadDashboard(
+  requestScope: AgencyScope,
+  filter: ShiftFilter,
+): Promise<Afterwards<Dashboard>> {
+  await validateFilter(requestScope, filter);
+  const { agency } = requestScope;
+  return async ({ inAgency }) => {
+    const [costs, schedule, attendance] = await Promise.all([
+      inAgency(agency.id, (scope) => loadWorkedCosts(scope, filter)),
+      inAgency(agency.id, (scope) => loadSchedule(scope, filter)),
+      inAgency(agency.id, (scope) => loadAttendance(scope, filter)),
+    ]);
+    const days = datesIn(filter).map((date) => ({
+      date,
+      ...costs.getKpis(date),
+      ...schedule.getKpis(date),
+      ...attendance.getKpis(date),
+    }));
+    return {
+      days,
+      totals: sumKpis(days, agency.currency),
+      jobTitles: costs.jobTitles,
+      today: attendance.today,
+    };
   };
 }

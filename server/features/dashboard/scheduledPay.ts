@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { AgencyScope } from '../../platform/scope';
 import { loadRateBook } from '../jobTitles/rateBook';
 import { asInstant } from '../payroll/payLines';
+import { shiftTimeZone } from '../payroll/pricedWork';
 import { matchShifts, type ShiftFilter } from '../reports/shiftFilter';
 import { selectActiveShifts } from './coverage';
 
@@ -15,13 +16,12 @@ export async function loadScheduledPay(
   filter: ShiftFilter,
 ): Promise<{ date: LocalDate; gross: Decimal }[]> {
   const shifts = await selectActiveShifts(scope)
-    .innerJoin('venues', 'venues.id', 'events.venueId')
     .select([
       'shifts.date',
       'shifts.jobTitleId',
       'shifts.hourlyRate as shiftRate',
       'shifts.unpaidBreakMin as breakMin',
-      'venues.timeZone',
+      shiftTimeZone.as('timeZone'),
       asInstant('shifts.startsAt').as('start'),
       asInstant('shifts.endsAt').as('end'),
       sql<string[]>`(

@@ -15,14 +15,14 @@ async function storeDrafts({ db }: AgencyScope, pay: WorkerPay[]): Promise<void>
       drafts.map(({ figures, id }) => ({ ...figures, id, adjustments: json(figures.adjustments) })),
     )
     .execute();
-  const lines = drafts.flatMap((draft) => draft.lines.map((line) => ({ ...line, id: draft.id })));
+  const lines = drafts.flatMap((draft) => draft.lines.map((line) => ({ id: draft.id, ...line })));
   await sql`
     insert into pay_lines (payslip_id, shift_id, job_title_id, date, time_zone, in_at, out_at,
       break_min, hours, overtime_hours, hourly_rate, rate_source, parts, gross)
     select id, "shiftId", "jobTitleId", date, "timeZone", to_timestamp(start / 1000),
       to_timestamp("end" / 1000), "breakMin", hours, "overtimeHours", "hourlyRate", "rateSource",
       parts, gross
-    from jsonb_to_recordset(${json(lines)}) as line (id uuid, "shiftId" uuid, "jobTitleId" uuid,
+    from json_to_recordset(${json(lines)}) as line (id uuid, "shiftId" uuid, "jobTitleId" uuid,
       date date, "timeZone" text, start float8, "end" float8, "breakMin" integer, hours float8,
       "overtimeHours" float8, "hourlyRate" numeric, "rateSource" text, parts jsonb, gross numeric)
   `.execute(db);

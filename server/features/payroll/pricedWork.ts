@@ -20,13 +20,9 @@ type Status = 'approved' | 'closed';
 /** A row that is not `isSelected` is loaded only because it affects a selected row's overtime. */
 type WorkRow = Work & Omit<PayLine, keyof Pay> & { isSelected: boolean };
 
-type AttendanceTuple = [
-  memberId: string,
-  start: number,
-  end: number,
-  breakMin: number | null,
-  hasStatus: boolean,
-];
+/** The time zone of the venue, as a subquery on the `shifts` table. */
+export const shiftTimeZone = sql<string>`(select time_zone from venues
+  where id = (select venue_id from events where id = shifts.event_id))`;
 
 /** Returns a condition on the `shifts` table. */
 export function matchEvents({ eventId, clientId }: WorkFilter): RawBuilder<boolean> {
@@ -38,12 +34,28 @@ export function matchEvents({ eventId, clientId }: WorkFilter): RawBuilder<boole
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
-/** Overtime depends on a worker's whole day, so `filter` selects days and not single rows. */
-const matchWorkerDays = (status: Status, filter: WorkFilter): RawBuilder<boolean> => sql`
-  (attendances.member_id, shifts.date) in (
-    select attendances.member_id, shifts.date
-    from attendances join shifts on shifts.id = attendances.shift_id
-    where attendances.status = ${sql.lit(status)} and ${matchEvents(filter)})`;
+/** Returns a condition for the shifts whose rows are needed to price the selected rows. */
+function matchRelevantShifts(
+  ranges: DateRange[],
+  status: Status,
+  filter: WorkFilter,
+): RawBuilder<boolean> {
+  const rangeConditions = ranges.map(({ from, to }) => sql`shifts.date between ${from} and ${to}`);
+  const isInRange = sql<boolean>`(${sql.join(rangeConditions, sql` or `)})`;
+  if (filter.memberId) {
+    return sql`${isInRange}
+      and shifts.id in (select shift_id from attendances where member_id = ${filter.memberId})`;
+  }
+  if (status === 'approved' && !filter.eventId && !filter.clientId) return isInRange;
+
+  // Overtime depends on a worker's whole day, so the filter selects dates and not single shifts.
+  const hasStatus =
+    status === 'closed'
+      ? sql`shifts.id in (select shift_id from attendances where status = 'closed')`
+      : sql`true`;
+  return sql`shifts.date = any(array(
+    select distinct date from shifts where ${isInRange} and ${matchEvents(filter)} and ${hasStatus}))`;
+}
 
 async function loadRows(
   { db }: AgencyScope,
@@ -52,50 +64,45 @@ async function loadRows(
   filter: WorkFilter,
 ): Promise<WorkRow[]> {
   if (ranges.length === 0) return [];
-  let query = db
-    .selectFrom('attendances')
-    .innerJoin('shifts', 'shifts.id', 'attendances.shiftId')
+  // One delimited string per shift is several times faster than result rows or JSON.
+  const attendances = sql<string | null>`(
+    select string_agg(concat(member_id, ',', ${asInstant('inAt')}, ',', ${asInstant('outAt')}, ',',
+      attendances.unpaid_break_min, ',', status = ${sql.lit(status)}), ';')
+    from attendances
+    where shift_id = shifts.id and status in ('approved', ${sql.lit(status)})
+      and out_at is not null and coalesce(claim, 'accepted') = 'accepted'
+      ${filter.memberId ? sql`and member_id = ${filter.memberId}` : sql``})`;
+  const shifts = await db
+    .selectFrom('shifts')
+    .select(['id', 'eventId', 'jobTitleId', 'date', 'hourlyRate', 'unpaidBreakMin'])
     .select([
-      'shifts.id',
-      'shifts.eventId',
-      'shifts.jobTitleId',
-      'shifts.date',
-      'shifts.hourlyRate',
-      'shifts.unpaidBreakMin',
       matchEvents(filter).as('matchesFilter'),
-      sql<string>`(select time_zone from events join venues on venues.id = events.venue_id
-        where events.id = shifts.event_id)`.as('timeZone'),
-      // One result row per shift is several times faster to read than one per attendance.
-      sql<AttendanceTuple[]>`json_agg(json_build_array(
-        attendances.member_id, ${asInstant('inAt')}, ${asInstant('outAt')},
-        attendances.unpaid_break_min, attendances.status = ${sql.lit(status)}))`.as('attendances'),
+      shiftTimeZone.as('timeZone'),
+      attendances.as('attendances'),
     ])
-    .where((eb) => eb.or(ranges.map(({ from, to }) => eb.between('shifts.date', from, to))))
-    .where('attendances.status', 'in', ['approved', status])
-    .where('outAt', 'is not', null)
-    .where(sql<boolean>`coalesce(claim, 'accepted') not in ('pending', 'rejected')`)
-    .groupBy(['shifts.id', 'shifts.agencyId']);
-  if (filter.memberId) {
-    query = query.where('attendances.memberId', '=', filter.memberId);
-  } else if (filter.eventId || filter.clientId || status === 'closed') {
-    query = query.where(matchWorkerDays(status, filter));
-  }
+    .where(matchRelevantShifts(ranges, status, filter))
+    .execute();
 
-  return (await query.execute()).flatMap((shift) =>
-    shift.attendances.map(([memberId, start, end, breakMin, hasStatus]) => ({
-      memberId,
-      shiftId: shift.id,
-      eventId: shift.eventId,
-      jobTitleId: shift.jobTitleId,
-      date: shift.date,
-      timeZone: shift.timeZone,
-      start,
-      end,
-      breakMin: breakMin ?? shift.unpaidBreakMin,
-      shiftRate: shift.hourlyRate,
-      isSelected: hasStatus && shift.matchesFilter,
-    })),
-  );
+  const rows: WorkRow[] = [];
+  for (const shift of shifts) {
+    for (const attendance of shift.attendances?.split(';') ?? []) {
+      const [memberId = '', start, end, breakMin, hasStatus] = attendance.split(',');
+      rows.push({
+        memberId,
+        shiftId: shift.id,
+        eventId: shift.eventId,
+        jobTitleId: shift.jobTitleId,
+        date: shift.date,
+        timeZone: shift.timeZone,
+        start: Number(start),
+        end: Number(end),
+        breakMin: breakMin ? Number(breakMin) : shift.unpaidBreakMin,
+        shiftRate: shift.hourlyRate,
+        isSelected: hasStatus === 't' && shift.matchesFilter,
+      });
+    }
+  }
+  return rows;
 }
 
 async function priceRows(

@@ -14,7 +14,7 @@ import {
 } from '@salver/core/rules/time';
 import { sql } from 'kysely';
 import type { AgencyScope } from '../../platform/scope';
-import { presenceCounts } from '../attendance/presenceCounts';
+import { countPresence } from '../attendance/presenceCounts';
 import { shiftSummaries } from '../calendar/shiftSummaries';
 
 const MAX_UPCOMING_SHIFTS = 60;
@@ -49,7 +49,7 @@ export async function getWorkSummary(scope: AgencyScope, memberId: string): Prom
     .where(sql<boolean>`coalesce(claim, 'accepted') = 'accepted'`)
     .$narrowType<{ endsAt: string }>()
     .execute();
-  const { by: presenceByDate } = await presenceCounts(scope, { memberId });
+  const { byDate: presenceByDate } = await countPresence(scope, { memberId });
 
   function calculateTotals(range: DateRange): WorkTotals {
     const dailyCounts = [...presenceByDate]
