@@ -132,6 +132,14 @@ describe('a report', () => {
     expect((await getReport()).totals.total).toBe('70.00');
   });
 
+  test('sums a worker across a finalized period and several open months', async () => {
+    const { recordWork, createPeriod, getReport } = await createClientWork();
+    for (const date of ['2027-03-31', '2027-04-01', '2027-05-16']) await recordWork({ date });
+    await (await createPeriod({ from: MAY.from, to: '2027-05-15' })).finalize();
+    const { rows } = await getReport({ groupBy: 'worker', from: '2027-03-10' });
+    expect(rows).toMatchObject([{ attendanceCount: 4, total: '280.00' }]);
+  });
+
   test('counts only the latest revision of a payslip', async () => {
     const { worker, createPeriod, getReport } = await createClientWork();
     const period = await createPeriod();

@@ -36,8 +36,18 @@ export async function loadScheduledPay(
     .execute();
   if (shifts.length === 0) return [];
 
-  const bookings = shifts.flatMap(({ memberIds, ...shift }) =>
-    memberIds.map((memberId) => ({ memberId, ...shift })),
+  const bookings = shifts.flatMap(
+    ({ memberIds, date, jobTitleId, shiftRate, breakMin, timeZone, start, end }) =>
+      memberIds.map((memberId) => ({
+        memberId,
+        date,
+        jobTitleId,
+        shiftRate,
+        breakMin,
+        timeZone,
+        start,
+        end,
+      })),
   );
   const pricedBookings = priceWork(await loadRateBook(scope), bookings);
   return pricedBookings.map(({ work, pay }) => ({ date: work.date, gross: pay.gross }));

@@ -15,7 +15,7 @@ async function storeDrafts({ db }: AgencyScope, pay: WorkerPay[]): Promise<void>
       drafts.map(({ figures, id }) => ({ ...figures, id, adjustments: json(figures.adjustments) })),
     )
     .execute();
-  const lines = drafts.flatMap((draft) => draft.lines.map((line) => ({ id: draft.id, ...line })));
+  const lines = drafts.flatMap((draft) => draft.lines.map((line) => ({ ...line, id: draft.id })));
   await sql`
     insert into pay_lines (payslip_id, shift_id, job_title_id, date, time_zone, in_at, out_at,
       break_min, hours, overtime_hours, hourly_rate, rate_source, parts, gross)

@@ -105,6 +105,25 @@ async function loadRows(
   return rows;
 }
 
+/** Lists the fields because object spread is several times slower, and this runs for every row. */
+const buildPayLine = (work: WorkRow, pay: Pay): PayLine => ({
+  memberId: work.memberId,
+  shiftId: work.shiftId,
+  eventId: work.eventId,
+  jobTitleId: work.jobTitleId,
+  date: work.date,
+  timeZone: work.timeZone,
+  start: work.start,
+  end: work.end,
+  breakMin: work.breakMin,
+  hours: pay.hours,
+  overtimeHours: pay.overtimeHours,
+  hourlyRate: pay.hourlyRate,
+  rateSource: pay.rateSource,
+  parts: pay.parts,
+  gross: pay.gross,
+});
+
 async function priceRows(
   scope: AgencyScope,
   rows: WorkRow[],
@@ -118,7 +137,7 @@ async function priceRows(
   const lines: PayLine[] = [];
   for (const [terms, group] of rowsByTerms) {
     for (const { work, pay } of priceWork(await loadRateBook(scope, terms ?? undefined), group)) {
-      if (work.isSelected) lines.push(Object.assign(work, pay));
+      if (work.isSelected) lines.push(buildPayLine(work, pay));
     }
   }
   return lines;

@@ -2,6 +2,7 @@ import { found } from '@salver/core/api/refusal';
 import { groupBy } from '@salver/core/collections';
 import { payTotals } from '@salver/core/rules/pay';
 import { uncovered } from '@salver/core/rules/payPeriods';
+import { addDays, monthOf, type DateRange } from '@salver/core/rules/time';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
@@ -61,7 +62,14 @@ function sumLines<Key extends GroupKey>(
   }));
 }
 
-/** Sums approved work by `keys`. A group has one total for each locked or open part of the range. */
+/** Pricing a month at a time bounds the memory used and the time that the event loop is blocked. */
+function splitByMonth({ from, to }: DateRange): DateRange[] {
+  const monthEnd = monthOf(from).to;
+  if (to <= monthEnd) return [{ from, to }];
+  return [{ from, to: monthEnd }, ...splitByMonth({ from: addDays(monthEnd, 1), to })];
+}
+
+/** Sums approved work by `keys`. A group that spans months or periods can have several totals. */
 export async function loadWorkTotals<Key extends GroupKey>(
   scope: AgencyScope,
   filter: ShiftFilter,
@@ -69,7 +77,7 @@ export async function loadWorkTotals<Key extends GroupKey>(
 ): Promise<WorkTotal<Key>[]> {
   const lockedPeriods = (await periodsIn(scope, filter)).filter(({ status }) => status !== 'open');
   let totals = await sumStoredLines(scope, lockedPeriods, filter, keys);
-  for (const range of uncovered(lockedPeriods, filter)) {
+  for (const range of uncovered(lockedPeriods, filter).flatMap(splitByMonth)) {
     const lines = await loadApprovedPay(scope, range, filter);
     totals = totals.concat(sumLines(lines, keys, scope.agency.currency));
   }
