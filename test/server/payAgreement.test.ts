@@ -56,6 +56,7 @@ async function createMonth(
   const { agency, worker, recordWork, createPeriod } = await createPayAgency(env, {
     agency: { currency, timeZone },
   });
+  expect(agency).toMatchObject({ currency, timeZone });
   const workers = [worker, await agency.createWorker({ name: 'Ada Neri' })];
   const titles = await Promise.all(
     rates.map((hourlyRate, index) => agency.createJobTitle({ name: `Title ${index}`, hourlyRate })),

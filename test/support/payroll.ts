@@ -1,5 +1,5 @@
 export const MAY = { from: '2027-05-01', to: '2027-05-31' };
-const JUNE_FIRST = '2027-06-01T08:00:00Z';
+export const JUNE_FIRST = '2027-06-01T08:00:00Z';
 
 /** The attendance values of the default shift after auto-close. */
 export const AUTO_CLOSED = {
@@ -31,12 +31,12 @@ export async function createPayPeriod(manager, range = MAY) {
 }
 
 /** Sets the clock to 1 June 2027, and creates an agency with one worker and a Waiter at 14.00. */
-export async function createPayAgency(env) {
+export async function createPayAgency(env, { agency: agencyValues, jobTitle: titleValues } = {}) {
   env.clock.set(JUNE_FIRST);
-  const agency = await env.createAgency();
+  const agency = await env.createAgency(agencyValues);
   const { manager } = agency;
   const defaultWorker = await agency.createWorker();
-  const jobTitle = await agency.createJobTitle();
+  const jobTitle = await agency.createJobTitle(titleValues);
 
   return {
     agency,
