@@ -1,3 +1,4 @@
+import { addDays } from '@salver/core/rules/time';
 import { beforeEach, expect, test } from 'vitest';
 import { setUpTestEnv } from '../support/setUpTestEnv';
 import { START_TIME } from '../support/testEnv';
@@ -58,6 +59,14 @@ test("an organiser's feed has one entry for each day of an event", async () => {
     '20270507T080000Z',
     '20270508T160000Z',
   ]);
+});
+
+test("an organiser's feed keeps the 500 entries nearest to now", async () => {
+  const dates = Array.from({ length: 501 }, (_, index) => addDays('2027-05-07', index));
+  const { id: eventId } = await agency.createEvent({ endDate: dates.at(-1) });
+  for (const date of dates) await agency.createShift({ eventId, date });
+  const expected = dates.slice(0, 500).map((date) => `${eventId}-${date}`);
+  expect(await readFeedValues('UID', agency.manager)).toEqual(expected);
 });
 
 test('line breaks in an event name add no iCalendar property', async () => {

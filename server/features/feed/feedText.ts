@@ -9,6 +9,8 @@ import type { AgencyScope, Caller } from '../../platform/scope';
 import { shiftSummaries, type ShiftQuery } from '../calendar/shiftSummaries';
 
 const PAST_DAYS = 30;
+/** Serialization is synchronous, so the size of a feed is bounded. */
+const MAX_EVENT_DAYS = 500;
 const ALARM_BEFORE = 2 * HOUR;
 const BRIEFING = ['meetingPoint', 'dressCode'] as const;
 
@@ -49,11 +51,12 @@ async function bookings(scope: AgencyScope, member: Caller): Promise<ICalEventDa
   });
 }
 
-/** One entry for each day of each event, since every shift would bury an organiser's own calendar. */
-async function eventDays(scope: AgencyScope, member: Caller): Promise<ICalEventData[]> {
+/** Returns one entry for each day of each event, limited to the `MAX_EVENT_DAYS` nearest to now. */
+async function listEventDays(scope: AgencyScope, member: Caller): Promise<ICalEventData[]> {
   const { t } = voiceFor(member.language);
-  const all = await liveShifts(scope).select('venues.address').execute();
-  return [...groupBy(all, ({ eventId, date }) => `${eventId}-${date}`)].flatMap(([id, shifts]) => {
+  const rows = await liveShifts(scope).select('venues.address').execute();
+  const shiftsByEventDay = groupBy(rows, ({ eventId, date }) => `${eventId}-${date}`);
+  const entries = [...shiftsByEventDay].flatMap(([id, shifts]) => {
     const [first] = shifts;
     if (!first) return [];
     const path = screenUrl('Event', { eventId: first.eventId, agency: scope.agency.id });
@@ -70,10 +73,12 @@ async function eventDays(scope: AgencyScope, member: Caller): Promise<ICalEventD
       description: `${coverage}\n${scope.settings.appUrl}${path}`,
     };
   });
+  const getDistance = ({ start }: { start: Date }): number => Math.abs(start.getTime() - scope.now);
+  return entries.sort((a, b) => getDistance(a) - getDistance(b)).slice(0, MAX_EVENT_DAYS);
 }
 
 export async function feedText(scope: AgencyScope, member: Caller): Promise<string> {
-  const entries = await (can(member, 'organise') ? eventDays : bookings)(scope, member);
+  const entries = await (can(member, 'organise') ? listEventDays : bookings)(scope, member);
   return ical({
     // The library writes the calendar's name as it is, so it must stay on one line.
     name: scope.agency.name.replace(/\s+/g, ' '),

@@ -6,7 +6,7 @@ import { isAnyOf } from '../../platform/database/sql';
 import { handle, type Feature, type Sweep } from '../../platform/feature';
 import { createInvite, listOpenInvites, personalInvite, revokeInvites } from './invites';
 import { join, previewInvite } from './join';
-import { inviteEveryone, mailInvite, uninvited } from './mailInvites';
+import { inviteEveryone, listUninvitedMembers, mailInvite } from './mailInvites';
 
 /** For this long, a latecomer is told that the invite has expired rather than that it is unknown. */
 const EXPIRED_INVITES_KEPT = 30 * DAY;
@@ -34,7 +34,7 @@ export const invites: Feature = {
       return {
         invites: rows.slice(0, limit),
         more: rows.length > limit,
-        uninvited: scope.settings.mail ? (await uninvited(scope)).length : 0,
+        uninvited: scope.settings.mail ? (await listUninvitedMembers(scope)).length : 0,
       };
     },
     'POST /invites': (scope, { body }) => createInvite(scope, body),

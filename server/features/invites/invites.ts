@@ -12,6 +12,11 @@ import type { AgencyScope } from '../../platform/scope';
 
 type NewInvite = Pick<Insertable<Invites>, 'role' | 'memberId' | 'maxUses' | 'sentTo'>;
 
+export type CreatedInvite = Omit<Invite, 'memberName'>;
+
+const buildInviteUrl = ({ settings }: AgencyScope, code: string): string =>
+  settings.appUrl + screenUrl('Join', { code });
+
 const newCode = (): string =>
   Array.from(
     { length: INVITE_LENGTH },
@@ -28,36 +33,43 @@ export async function listOpenInvites(
 ): Promise<Invite[]> {
   let query = scope.db
     .selectFrom('invites')
-    .leftJoin('members', 'members.id', 'invites.memberId')
     .selectAll('invites')
-    .select('members.name as memberName')
+    .select((eb) =>
+      eb
+        .selectFrom('members')
+        .select('name')
+        .whereRef('members.id', '=', 'invites.memberId')
+        .as('memberName'),
+    )
     .where(isOpen(scope))
     .orderBy(sql`invites.member_id is null`, 'desc')
     .orderBy('invites.createdAt', 'desc')
-    .orderBy('members.name')
+    .orderBy('memberName')
     .orderBy('invites.id');
   if (ids) query = query.where(isAnyOf('invites.id', ids));
   if (memberId) query = query.where('invites.memberId', '=', memberId);
   if (limit) query = query.limit(limit);
-  return (await query.execute()).map((invite) => ({
-    ...invite,
-    url: scope.settings.appUrl + screenUrl('Join', { code: invite.code }),
-  }));
+  return (await query.execute()).map((row) => ({ ...row, url: buildInviteUrl(scope, row.code) }));
 }
 
-export async function createInvites(scope: AgencyScope, invites: NewInvite[]): Promise<Invite[]> {
+export async function createInvites(
+  scope: AgencyScope,
+  invites: NewInvite[],
+): Promise<CreatedInvite[]> {
   if (invites.length === 0) return [];
   const times = { createdAt: toIso(scope.now), expiresAt: toIso(scope.now + INVITE_LIFE) };
-  const created = await scope.db
+  const rows = await scope.db
     .insertInto('invites')
     .values(invites.map((invite) => ({ ...invite, ...times, code: newCode() })))
-    .returning('id')
+    .returningAll()
     .execute();
-  return listOpenInvites(scope, { ids: created.map(({ id }) => id) });
+  return rows.map((row) => ({ ...row, url: buildInviteUrl(scope, row.code) }));
 }
 
-export const createInvite = async (scope: AgencyScope, invite: NewInvite): Promise<Invite> =>
-  found((await createInvites(scope, [invite]))[0]);
+export async function createInvite(scope: AgencyScope, invite: NewInvite): Promise<Invite> {
+  const ids = (await createInvites(scope, [invite])).map(({ id }) => id);
+  return found((await listOpenInvites(scope, { ids }))[0]);
+}
 
 export async function personalInvite(
   scope: AgencyScope,

@@ -1,5 +1,4 @@
 import { found } from '@salver/core/api/refusal';
-import type { Invite } from '@salver/core/api/routes/invites';
 import { chunks } from '@salver/core/collections';
 import { voiceFor } from '@salver/core/locales/voice';
 import { writeInviteCode } from '@salver/core/rules/invites';
@@ -10,12 +9,12 @@ import { ROWS_PER_INSERT } from '../../platform/database/sql';
 import { queueMail, requireMail, type Mail } from '../../platform/mail/queueMail';
 import type { MemberScope } from '../../platform/scope';
 import { takeTries } from '../../platform/throttle';
-import { createInvites, isOpen, listOpenInvites } from './invites';
+import { createInvites, isOpen, listOpenInvites, type CreatedInvite } from './invites';
 
 /** As many people as one staff file may hold. */
 const MAILS_A_DAY = 10_000;
 
-function inviteMail({ agency, member }: MemberScope, invite: Invite): Mail {
+function buildInviteMail({ agency, member }: MemberScope, invite: CreatedInvite): Mail {
   const { t, format, language } = voiceFor(member.language);
   const expiresAt = toInstant(invite.expiresAt);
   const values = { agency: agency.name, date: format.date(localDate(expiresAt, agency.timeZone)) };
@@ -38,12 +37,12 @@ function inviteMail({ agency, member }: MemberScope, invite: Invite): Mail {
   };
 }
 
-async function mailInvites(scope: MemberScope, invites: Invite[]): Promise<void> {
+async function mailInvites(scope: MemberScope, invites: CreatedInvite[]): Promise<void> {
   const limit = { key: `invite mails ${scope.accountId}`, most: MAILS_A_DAY, per: DAY };
   await takeTries(scope, [limit], invites.length);
   await queueMail(
     scope,
-    invites.map((invite) => inviteMail(scope, invite)),
+    invites.map((invite) => buildInviteMail(scope, invite)),
   );
 }
 
@@ -61,8 +60,8 @@ export async function mailInvite(
   await mailInvites(scope, [{ ...invite, sentTo }]);
 }
 
-/** Active people with an address, no sign-in and no open invite in their inbox. */
-export const uninvited = (
+/** Lists active members with an address, no account and no open invite sent to that address. */
+export const listUninvitedMembers = (
   scope: MemberScope,
 ): Promise<{ memberId: string; role: Role; sentTo: string | null }[]> =>
   scope.db
@@ -73,8 +72,9 @@ export const uninvited = (
     .where('active', '=', true)
     .where('role', '<>', 'manager')
     .where(
-      sql<boolean>`not exists (select from invites
-        where invites.member_id = members.id and invites.sent_to = members.email and ${isOpen(scope)})`,
+      // NOT IN is hashed once. After a bulk insert, stale statistics plan NOT EXISTS as a nested loop.
+      sql<boolean>`(members.id, members.email) not in (select member_id, sent_to from invites
+        where member_id is not null and sent_to is not null and ${isOpen(scope)})`,
     )
     .limit(MAILS_A_DAY)
     .execute();
@@ -83,7 +83,7 @@ export async function inviteEveryone(scope: MemberScope): Promise<{ sent: number
   requireMail(scope.settings);
   // Two managers who tap at once must not mail everybody twice.
   await scope.db.selectFrom('agencies').select('id').forNoKeyUpdate().execute();
-  const people = await uninvited(scope);
+  const people = await listUninvitedMembers(scope);
   for (const batch of chunks(people, ROWS_PER_INSERT)) {
     await mailInvites(scope, await createInvites(scope, batch));
   }
