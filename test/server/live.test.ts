@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { presenceCounts } from '@salver/server/features/attendance/presenceCounts';
+import { countPresence } from '@salver/server/features/attendance/presenceCounts';
 import { agencyTransaction } from '@salver/server/platform/database/transaction';
 import { describe, expect, test } from 'vitest';
 import { VENUE } from '../support/agency';
@@ -142,7 +142,7 @@ test('a worker is Absent once the shift has ended, until their check-in syncs', 
   const counted = () =>
     agencyTransaction(env.db, agency.id, async (db) => {
       const scope = { db, agency, now: env.clock.now() };
-      return (await presenceCounts(scope, { memberId: worker.id })).by.get('2027-05-07');
+      return (await countPresence(scope, { memberId: worker.id })).byDate.get('2027-05-07');
     });
   at('23:00:00');
   expect(await counted()).toMatchObject({ not_arrived: 1, absent: 0 });
