@@ -31,6 +31,17 @@ test('a fix 500 m away is refused on the device, also offline', async () => {
   expect(phoneOs.haptics).toEqual(['error']);
 });
 
+test('the fix of a check-in replaces the displayed distance immediately', async () => {
+  const venuePosition = phoneOs.position;
+  phoneOs.position = FAR_AWAY;
+  await phone.launch('CheckIn');
+  await screen.findByText(/500\sm away/);
+  phoneOs.position = venuePosition;
+  await pressButton('Check in');
+  await screen.findByText('Checked in');
+  expect(screen.getByText('You are at the venue')).toBeOnTheScreen();
+});
+
 test('a refused worker can send a claim', async () => {
   phoneOs.position = FAR_AWAY;
   await phone.launch('CheckIn');

@@ -33,7 +33,7 @@ export function CheckInView({ entry, roster, onSelect }: CheckInViewProps): Reac
   const isStacked = useLayout() !== 'wide';
   const needsPosition =
     getNextDirection(entry, now) === 'in' || (tracking === 'continuous' && isCheckedIn(entry, now));
-  const fix = useLivePosition(needsPosition);
+  const { fix, setFix } = useLivePosition(needsPosition);
 
   const options = roster
     .filter((other) => other === entry || getNextDirection(other, now))
@@ -72,7 +72,13 @@ export function CheckInView({ entry, roster, onSelect }: CheckInViewProps): Reac
           )}
           <BookedShiftRow entry={entry} />
           <AttendanceSummary entry={entry} />
-          <PunchButtons key={entry.assignmentId} entry={entry} roster={roster} large />
+          <PunchButtons
+            key={entry.assignmentId}
+            entry={entry}
+            roster={roster}
+            onFix={setFix}
+            large
+          />
           <TrackingStatus />
         </ScrollView>
       </View>

@@ -11,7 +11,7 @@ import { useText } from '@/hooks/useText';
 
 interface DistanceBarProps {
   entry: BookedShift;
-  /** The result of `useLivePosition`. */
+  /** The `fix` of `useLivePosition`. */
   fix: Fix | null | undefined;
 }
 

@@ -1,4 +1,5 @@
 import { checkInOpensAt, isCheckInOpen } from '@salver/core/rules/checkIn';
+import type { Fix } from '@salver/core/rules/geo';
 import { getNextDirection, isUpcoming } from '@salver/core/rules/punchOptions';
 import { localDate, MINUTE, SECOND, toInstant } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
@@ -20,16 +21,18 @@ interface PunchButtonsProps {
   entry: BookedShift;
   roster: readonly BookedShift[];
   large?: boolean;
+  /** Receives the fix that a punch takes. */
+  onFix?(fix: Fix | null): void;
 }
 
 /** The check-in or check-out button that applies to `entry` now, with the reason for a refusal. */
-export function PunchButtons({ entry, roster, large }: PunchButtonsProps): ReactNode {
+export function PunchButtons({ entry, roster, large, onFix }: PunchButtonsProps): ReactNode {
   const t = useText();
   const format = useFormat();
   const confirm = useConfirm();
   const getRefusalText = useRefusalText();
   const now = useNow(SECOND);
-  const { checkIn, checkOut, sendClaim, refusal, busy } = usePunch(entry, roster);
+  const { checkIn, checkOut, sendClaim, refusal, busy } = usePunch(entry, roster, onFix);
   const { shift, attendance } = entry;
   const style = large && styles.large;
 

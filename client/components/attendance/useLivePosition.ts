@@ -9,11 +9,15 @@ import { useLocationConsent } from '@/hooks/useLocationConsent';
 
 const REFRESH_INTERVAL = 10 * SECOND;
 
-/**
- * The device's position while the screen is visible. It is displayed only, and never sent.
- * Undefined until the first attempt completes, and null if the last attempt failed.
- */
-export function useLivePosition(enabled: boolean): Fix | null | undefined {
+interface LivePosition {
+  /** Undefined until the first attempt completes, and null if the last attempt failed. */
+  fix: Fix | null | undefined;
+  /** Displays a fix that was taken elsewhere, without waiting for the next refresh. */
+  setFix(fix: Fix | null): void;
+}
+
+/** The device's position while the screen is visible. It is displayed only, and never sent. */
+export function useLivePosition(enabled: boolean): LivePosition {
   const { position } = useServices();
   const consent = useLocationConsent();
   const { status, refresh } = useLocationPermission();
@@ -43,5 +47,5 @@ export function useLivePosition(enabled: boolean): Fix | null | undefined {
     };
   }, [isActive, position]);
 
-  return fix;
+  return { fix: isActive ? fix : undefined, setFix };
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@salver/core/api/refusal';
 import { checkInRefusal } from '@salver/core/rules/checkIn';
+import type { Fix } from '@salver/core/rules/geo';
 import type { Direction, Punch } from '@salver/core/rules/punches';
 import { isCheckedIn } from '@salver/core/rules/punchOptions';
 import { useState } from 'react';
@@ -27,7 +28,11 @@ interface PunchActions {
 }
 
 /** Validates a punch on `entry` against the cached rules, then saves it in the queue. */
-export function usePunch(entry: BookedShift, roster: readonly BookedShift[]): PunchActions {
+export function usePunch(
+  entry: BookedShift,
+  roster: readonly BookedShift[],
+  onFix?: (fix: Fix | null) => void,
+): PunchActions {
   const t = useText();
   const format = useFormat();
   const toast = useToast();
@@ -90,6 +95,7 @@ export function usePunch(entry: BookedShift, roster: readonly BookedShift[]): Pu
     // The time is read before the fix, so that a slow fix cannot make the worker late.
     const at = clock.now();
     const fix = status === 'granted' ? await position.currentFix() : null;
+    onFix?.(fix);
 
     const cause = isCheckIn ? checkInRefusal(entry.booking, at, fix) : null;
     const claim = allowClaim && cause?.key === 'too_far';
