@@ -4,7 +4,9 @@ import { expect, test } from './support/fixtures';
 test('a screen that crashes offers a way back', async ({ env, openScreen }) => {
   const { manager } = await env.createAgency();
   const page = await openScreen(manager, 'More', { device: 'phone' });
-  await page.route('/clients*', (route) => route.fulfill({ json: { clients: null } }));
+  await page.route('/clients*', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { clients: null } }),
+  );
   // React logs the expected error, which would otherwise fail the test.
   await page.evaluate(() => {
     console.error = () => {};
