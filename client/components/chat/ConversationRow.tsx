@@ -1,6 +1,7 @@
 import { toInstant } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
 import { CountBadge, makeStyles, Row, space, Stack, Tap, Text } from '@/components/ui';
+import { useChat } from '@/contexts/ChatContext';
 import { useMembership } from '@/contexts/MembershipContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
@@ -28,6 +29,7 @@ export function ConversationRow({
   const t = useText();
   const format = useFormat();
   const { member } = useMembership();
+  const chat = useChat();
   const queued = useQueuedMessages(entry.id);
   const failed = queued.find(({ refusal }) => refusal);
   const { name, eventDate, lastMessage, unreadCount } = entry;
@@ -55,6 +57,8 @@ export function ConversationRow({
     <Tap
       label={[name, eventDay, unreadLabel, preview, timestamp].filter(Boolean).join(', ')}
       aria-current={isSelected}
+      // The request then overlaps the navigation.
+      onPressIn={() => void chat.getThread(entry.id).reloadIfStale(lastMessage?.position ?? 0)}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >

@@ -140,7 +140,7 @@ export function createThread(
     reload: store.reload,
     watch() {
       watcherCount++;
-      void store.reload();
+      if (!store.get().fetching) void store.reload();
       return unwatch;
     },
     isWatched: () => watcherCount > 0,
