@@ -27,6 +27,8 @@ export interface ServerParts {
 
 export interface SalverServer {
   listen(): Promise<void>;
+  /** Starts every feature's `preload` in the background. */
+  preloadData(): void;
   /** From now on, runs timed work such as offer expiry and mail as it falls due. */
   startTimedWork(): void;
   /** Runs the timed work that is due now, and waits for it. */
@@ -70,6 +72,11 @@ export async function createServer({
 
   return {
     listen: async () => void (await app.listen({ host: settings.host, port: settings.port })),
+    preloadData() {
+      runtime.openScope().inBackground(async () => {
+        for (const feature of features) await feature.preload?.();
+      });
+    },
     startTimedWork() {
       timer = setInterval(timedWork.tick, TIMED_WORK_EVERY);
       timedWork.tick();

@@ -12,6 +12,7 @@ async function start(): Promise<void> {
   }
   const server = await createServer({ settings, clock: { now: () => Date.now() }, webRoot });
   await server.listen();
+  server.preloadData();
   server.startTimedWork();
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, () => void server.close().then(() => process.exit()));

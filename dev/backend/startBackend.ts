@@ -60,6 +60,7 @@ export async function startBackend(
     },
   });
   await server.listen();
+  server.preloadData();
   server.startTimedWork();
 
   const database = connectDatabase(databaseUrl);

@@ -64,4 +64,6 @@ export interface Feature {
   };
   sweeps?: Sweep[];
   chores?: Chore[];
+  /** Loads data that the feature would otherwise load during its first request. */
+  preload?(): Promise<unknown>;
 }

@@ -1,63 +1,108 @@
+import { on } from 'node:events';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { parentPort, Worker, workerData } from 'node:worker_threads';
+import { parentPort, Worker } from 'node:worker_threads';
 import { Refusal } from '@salver/core/api/refusal';
 import { serverFolder } from './serverFolder';
 
-/** Work that would hold up other requests. Each file in workers/ serves one. */
+/** CPU-bound work that would block the event loop. Each file in workers/ serves one. */
 export type Task<Input, Output, Progress = never> = (
   input: Input,
-  report: (progress: Progress) => void,
+  reportProgress: (progress: Progress) => void,
 ) => Promise<Output>;
 
-type Message<Output, Progress> =
+type TaskMessage<Output, Progress> =
   | { output: Output }
   | { progress: Progress }
   | { refusal: Pick<Refusal, 'key' | 'facts' | 'fields'> };
 
-/** Runs the task on this worker thread's input. */
+interface TaskOptions<Progress> {
+  /** Aborting terminates the thread. */
+  signal?: AbortSignal;
+  onProgress?(progress: Progress): void;
+  /** How long to keep the thread after a successful task, so that the next one can reuse it. */
+  idleTimeoutMs?: number;
+}
+
+/** At most one idle thread for each worker name. */
+const idleWorkers = new Map<string, { worker: Worker; timer: NodeJS.Timeout }>();
+
+/** Runs `task` for each input that this worker thread receives. */
 export async function serveTask<Input, Output, Progress>(
   task: Task<Input, Output, Progress>,
 ): Promise<void> {
-  const post = (message: Message<Output, Progress>): void => parentPort?.postMessage(message);
-  try {
-    post({ output: await task(workerData as Input, (progress) => post({ progress })) });
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    post({ refusal: { key: error.key, facts: error.facts, fields: error.fields } });
+  if (!parentPort) throw new Error('serveTask must be called on a worker thread');
+  const postMessage = (message: TaskMessage<Output, Progress>): void =>
+    parentPort?.postMessage(message);
+  for await (const [input] of on(parentPort, 'message')) {
+    try {
+      postMessage({ output: await task(input as Input, (progress) => postMessage({ progress })) });
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      postMessage({ refusal: { key: error.key, facts: error.facts, fields: error.fields } });
+    }
   }
 }
 
-function startWorker(name: string, input: unknown): Worker {
+function startWorker(name: string): Worker {
   if (import.meta.url.endsWith('.js')) {
-    return new Worker(join(serverFolder, 'dist/workers', `${name}.js`), { workerData: input });
+    return new Worker(join(serverFolder, 'dist/workers', `${name}.js`));
   }
-  // Run from source, a thread needs a TypeScript loader of its own.
-  const source = JSON.stringify(pathToFileURL(join(serverFolder, 'workers', `${name}.ts`)));
-  const start = `import('tsx/esm/api').then((tsx) => tsx.register() && import(${source}))`;
-  return new Worker(start, { eval: true, execArgv: [], workerData: input });
+  // When the server runs from source, each thread must register its own TypeScript loader.
+  const sourceUrl = JSON.stringify(pathToFileURL(join(serverFolder, 'workers', `${name}.ts`)));
+  const script = `import('tsx/esm/api').then((tsx) => tsx.register() && import(${sourceUrl}))`;
+  return new Worker(script, { eval: true, execArgv: [] });
 }
 
-/** Runs workers/<name>.ts on a thread of its own, which the signal ends at once. */
-export function runTask<Input, Output, Progress = never>(
+function takeIdleWorker(name: string): Worker | undefined {
+  const idle = idleWorkers.get(name);
+  idleWorkers.delete(name);
+  clearTimeout(idle?.timer);
+  idle?.worker.ref();
+  return idle?.worker;
+}
+
+function releaseWorker(name: string, worker: Worker, idleTimeoutMs: number): void {
+  if (idleTimeoutMs === 0 || idleWorkers.has(name)) {
+    void worker.terminate();
+    return;
+  }
+  const timer = setTimeout(() => void takeIdleWorker(name)?.terminate(), idleTimeoutMs).unref();
+  worker.unref();
+  idleWorkers.set(name, { worker, timer });
+}
+
+async function waitForOutput<Output, Progress>(
+  worker: Worker,
+  { signal, onProgress }: TaskOptions<Progress>,
+): Promise<Output> {
+  for await (const [data] of on(worker, 'message', { signal, close: ['exit'] })) {
+    const message = data as TaskMessage<Output, Progress>;
+    if ('output' in message) return message.output;
+    if ('progress' in message) onProgress?.(message.progress);
+    else throw new Refusal(message.refusal.key, message.refusal.facts, message.refusal.fields);
+  }
+  throw new Error('Worker thread exited before sending its output');
+}
+
+/** Runs the task of workers/<name>.ts on a worker thread. */
+export async function runTask<Input, Output, Progress = never>(
   name: string,
   input: Input,
-  { signal, onProgress }: { signal?: AbortSignal; onProgress?: (progress: Progress) => void } = {},
+  options: TaskOptions<Progress> = {},
 ): Promise<Output> {
+  const { signal, idleTimeoutMs = 0 } = options;
   signal?.throwIfAborted();
-  const worker = startWorker(name, input);
-  const end = (): void => void worker.terminate();
-  signal?.addEventListener('abort', end);
-  return new Promise<Output>((resolve, reject) => {
-    worker.on('message', (message: Message<Output, Progress>) => {
-      if ('progress' in message) onProgress?.(message.progress);
-      else if ('output' in message) resolve(message.output);
-      else reject(new Refusal(message.refusal.key, message.refusal.facts, message.refusal.fields));
-    });
-    worker.on('error', reject);
-    worker.on('exit', () => reject(signal?.reason ?? new Error(`The ${name} worker ended early`)));
-  }).finally(() => {
-    signal?.removeEventListener('abort', end);
-    end();
-  });
+  const worker = takeIdleWorker(name) ?? startWorker(name);
+  try {
+    worker.postMessage(input);
+    const output = await waitForOutput<Output, Progress>(worker, options);
+    releaseWorker(name, worker, idleTimeoutMs);
+    return output;
+  } catch (error) {
+    // Without a listener, an error from the terminating thread would crash the process.
+    void worker.on('error', () => undefined).terminate();
+    signal?.throwIfAborted();
+    throw error;
+  }
 }

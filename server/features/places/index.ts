@@ -30,10 +30,7 @@ export const places: Feature = {
         const area = (await nearestTown(body))?.name ?? '';
         return { ...body, label: area, area, approximate: false, timeZone: timeZoneAt(body) };
       },
-    'GET /places/coverage': async ({ db, afterCommit }) => {
-      // The app asks this as it shows the search box, so the towns load while the person types.
-      afterCommit(async () => void (await townsByCountry()));
-      return { hasStreets: await hasStreets(db) };
-    },
+    'GET /places/coverage': async ({ db }) => ({ hasStreets: await hasStreets(db) }),
   }),
+  preload: townsByCountry,
 };
