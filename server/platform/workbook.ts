@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Download } from '@salver/core/api/fields';
 import type { Table } from '@salver/core/documents/table';
 import { CONTENT_TYPES } from '@salver/core/rules/files';
@@ -13,8 +14,11 @@ export interface Workbook {
 }
 
 /** Writes an XLSX file with typed cells, fitted widths and a frozen header, on a worker thread. */
-export const writeWorkbook = (workbook: Workbook): Promise<Uint8Array> =>
-  limitConcurrency(() => runTask<Workbook, Uint8Array>('workbook', workbook));
+export async function writeWorkbook(workbook: Workbook): Promise<Uint8Array> {
+  // Building the sheets and copying them to the thread both block, so other requests run between.
+  await yieldToEventLoop();
+  return limitConcurrency(() => runTask<Workbook, Uint8Array>('workbook', workbook));
+}
 
 export async function createWorkbookFile(baseName: string, workbook: Workbook): Promise<Download> {
   const bytes = await writeWorkbook(workbook);

@@ -49,9 +49,11 @@ export async function loadChargedShifts(
   return shifts
     .filter(({ shiftId }) => totalsByShift.has(shiftId))
     .map((shift) => {
-      const work = { ...shift, ...found(totalsByShift.get(shift.shiftId)) };
+      const work = Object.assign(shift, found(totalsByShift.get(shift.shiftId)));
       const shiftRates = ratesByKey.get(`${shift.clientId} ${shift.jobTitleId}`) ?? [];
-      return { ...work, charge: calculateCharge(shiftRates, work, scope.agency.currency) };
+      return Object.assign(work, {
+        charge: calculateCharge(shiftRates, work, scope.agency.currency),
+      });
     });
 }
 

@@ -46,20 +46,25 @@ async function sumStoredLines<Key extends GroupKey>(
   return rows;
 }
 
-function sumLines<Key extends GroupKey>(
-  lines: PayLine[],
-  keys: Key[],
-  currency: string,
-): WorkTotal<Key>[] {
+function sumLines(lines: PayLine[], keys: GroupKey[], currency: string): WorkTotal<GroupKey>[] {
   let groups = [lines];
   for (const key of keys) {
     groups = groups.flatMap((group) => [...groupBy(group, (line) => line[key]).values()]);
   }
-  return groups.map((group) => ({
-    ...found(group[0]),
-    ...payTotals(group, [], currency),
-    attendanceCount: group.length,
-  }));
+  return groups.map((group) => {
+    const { date, jobTitleId, shiftId, memberId } = found(group[0]);
+    const { hours, overtimeHours, gross } = payTotals(group, [], currency);
+    return {
+      date,
+      jobTitleId,
+      shiftId,
+      memberId,
+      hours,
+      overtimeHours,
+      gross,
+      attendanceCount: group.length,
+    };
+  });
 }
 
 /** Pricing a month at a time bounds the memory used and the time that the event loop is blocked. */
