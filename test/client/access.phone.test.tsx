@@ -1,7 +1,7 @@
 import { invalidField, Refusal } from '@salver/core/api/refusal';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createMemoryStore } from '../../bench/support/memoryStore';
 import { renderApp, TOKENS } from './support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
@@ -113,7 +113,7 @@ test('an invite link reopens after sign-in by e-mail code', async () => {
 });
 
 test('an invite link reopens when the app was killed during single sign-on', async () => {
-  const device = { storage: createMemoryStorage() };
+  const device = { storage: createMemoryStore() };
   openAuthSessionAsync.mockResolvedValue({ type: 'dismiss' });
   await renderScreen('Join', { params: { code: INVITE_CODE }, device });
   await pressControl('button', 'Continue with Google');

@@ -10,7 +10,7 @@ import { decryptMessage, encryptMessage } from '@salver/core/crypto/messages';
 import { toIso } from '@salver/core/rules/time';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createMemoryStore } from '../../bench/support/memoryStore';
 import { NOW, renderApp } from './support/renderApp';
 
 jest.mock('expo-crypto', () => {
@@ -76,7 +76,7 @@ const storeMessage = ({ body }) => ({
 });
 
 async function renderChat(screenName, { isLinked = true, hasKey = true } = {}) {
-  const secrets = createMemoryStorage();
+  const secrets = createMemoryStore();
   if (isLinked) await secrets.setItem(PRIVATE_KEY_NAME, wanda.privateKey);
   const keys = hasKey ? [wrappedKey] : [];
   const postMessage = jest.fn(storeMessage);

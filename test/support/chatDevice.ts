@@ -7,18 +7,14 @@ import { createQueue } from '../../client/services/queue/createQueue';
 import { createReadCache } from '../../client/services/readCache';
 import { createRealtime } from '../../client/services/realtime';
 import { createSessionStore } from '../../client/services/sessionStore';
-import { createMemoryStorage } from './memoryStorage';
+import { createMemoryStore } from '../../bench/support/memoryStore';
 
 /**
  * Runs the app's chat, queue and socket services in Node, signed in as `user`. To restart a device,
  * pass its `storage` and `secrets`. Replace `interceptResponse` to simulate a faulty server.
  */
 export async function startChatDevice(env, user, options = {}) {
-  const {
-    url = env.url,
-    storage = createMemoryStorage(),
-    secrets = createMemoryStorage(),
-  } = options;
+  const { url = env.url, storage = createMemoryStore(), secrets = createMemoryStore() } = options;
   const { clock } = env;
   const session = createSessionStore(storage);
   await session.save(await user.signIn());

@@ -19,7 +19,6 @@ import { places } from './places';
 import { planner } from './planner';
 import { privacy } from './privacy';
 import { reports } from './reports';
-import { settings } from './settings';
 import { shell } from './shell';
 import { shifts } from './shifts';
 import { staffImport } from './staffImport';
@@ -45,7 +44,6 @@ export const catalogue = {
   planner,
   privacy,
   reports,
-  settings,
   shell,
   shifts,
   staffImport,

@@ -6,6 +6,7 @@ import { AppProviders } from '@/app/AppProviders';
 import { MembershipContext } from '@/contexts/MembershipContext';
 import { connectServices, thisDevice } from '@/services/AppServices';
 import { observable } from '@/services/observable';
+import { createMemoryStore } from '../../../bench/support/memoryStore';
 
 export const NOW = Date.parse('2027-05-03T08:00:00Z');
 export const TOKENS = { accountId: 'account-1', sessionToken: 'session', refreshToken: 'refresh' };
@@ -34,16 +35,6 @@ export const membershipOf = (role, member = {}, agency = {}) => ({
   },
 });
 
-function memoryStore() {
-  const items = new Map();
-  return {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-    getAllKeys: async () => [...items.keys()],
-  };
-}
-
 /**
  * In-memory services. `replies` maps a route to its answer, or to a function of the request.
  * Other routes go to `api`, and without one fail as if offline.
@@ -68,8 +59,8 @@ async function servicesFor({
   });
   const inMemory = {
     ...thisDevice,
-    storage: memoryStore(),
-    secrets: memoryStore(),
+    storage: createMemoryStore(),
+    secrets: createMemoryStore(),
     clock: { now: () => NOW },
     ...device,
   };
