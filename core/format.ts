@@ -32,7 +32,6 @@ const DATE_STYLES = {
 const STYLES = {
   ...DATE_STYLES,
   time: { timeStyle: 'short' },
-  dateTime: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
   shortDay: { weekday: 'short' },
   longDay: { weekday: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -94,7 +93,7 @@ export const formatFor: (locale: string) => Format = remembered((locale): Format
     time: (at, zone) => write('time', reading(at, zone)),
     timeRange: (span, zone) =>
       `${format.time(span.startsAt, zone)} – ${format.time(span.endsAt, zone)}`,
-    dateTime: (at, zone) => write('dateTime', reading(at, zone)),
+    dateTime: (at, zone) => `${write('dayMonth', reading(at, zone))}, ${format.time(at, zone)}`,
     number: (value, maxDecimals = 2) => numbers(String(maxDecimals)).format(value),
     percent: (share) => `${format.number(share * 100, 1)}%`,
     hours: (hours) => `${format.number(hours)}\u00a0h`,
