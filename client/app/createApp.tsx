@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactNode } from 'react';
 import { AccountProvider } from '@/contexts/AccountContext';
+import { DestinationContext } from '@/contexts/DestinationContext';
 import type { AppServices } from '@/services/AppServices';
 import { observable } from '@/services/observable';
 import { SignInRedirect } from './access/SignInRedirect';
@@ -21,9 +22,11 @@ export function createApp(services: AppServices): ComponentType {
     return (
       <AppProviders services={services}>
         <AccountProvider>
-          <SignInRedirect destination={destination}>
-            <Gate destination={destination} />
-          </SignInRedirect>
+          <DestinationContext value={destination}>
+            <SignInRedirect>
+              <Gate />
+            </SignInRedirect>
+          </DestinationContext>
         </AccountProvider>
       </AppProviders>
     );

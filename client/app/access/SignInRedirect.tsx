@@ -1,21 +1,16 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useApplySignInResult } from '@/components/access/useApplySignInResult';
 import { Loading, Screen, useToast } from '@/components/ui';
+import { useDestination } from '@/contexts/DestinationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useObservable } from '@/hooks/useObservable';
 import { useRefusalText } from '@/hooks/useRefusalText';
-import type { WritableObservable } from '@/services/observable';
 import { completeSignIn, takePendingSignIn } from '@/services/signIn/pendingSignIn';
 import { addressOf, HOME_PATH } from '../navigation/links';
 
-interface SignInRedirectProps {
-  /** The path at which the navigator starts. */
-  destination: WritableObservable<string>;
-  children: ReactNode;
-}
-
 /** Completes a sign-in before rendering `children`, if the provider's redirect launched the app. */
-export function SignInRedirect({ destination, children }: SignInRedirectProps): ReactNode {
+export function SignInRedirect({ children }: { children: ReactNode }): ReactNode {
+  const destination = useDestination();
   const services = useServices();
   const toast = useToast();
   const getRefusalText = useRefusalText();

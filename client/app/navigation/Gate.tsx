@@ -2,6 +2,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { Fragment, use, useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { Button, ReadView, Screen } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
+import { useDestination } from '@/contexts/DestinationContext';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { MembershipContext } from '@/contexts/MembershipContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -9,7 +10,6 @@ import { useObservable } from '@/hooks/useObservable';
 import { useOnline } from '@/hooks/useOnline';
 import { useSend } from '@/hooks/useSend';
 import { useText } from '@/hooks/useText';
-import type { WritableObservable } from '@/services/observable';
 import { addressOf } from './links';
 import { Navigator } from './Navigator';
 import { areaProviders, registry } from './registry';
@@ -31,12 +31,10 @@ function useLanguageOnServer(): void {
   }, [language, member?.id, online]);
 }
 
-/**
- * Starts a new navigator whenever the gate, the agency or the role changes. `destination` is the
- * address at which the next one starts.
- */
-export function Gate({ destination }: { destination: WritableObservable<string> }): ReactNode {
+/** Starts a new navigator whenever the gate, the agency or the role changes. */
+export function Gate(): ReactNode {
   const t = useText();
+  const destination = useDestination();
   const { session } = useServices();
   const { accountId, me, switchAgency } = useAccount();
   const membership = use(MembershipContext);
@@ -70,7 +68,6 @@ export function Gate({ destination }: { destination: WritableObservable<string> 
   const navigator = (
     <Navigator
       key={[site.gate, membership?.member.role, membership?.member.active].join()}
-      destination={destination}
       isForOtherAgency={(path) => otherAgencyOf(path) !== undefined}
     />
   );

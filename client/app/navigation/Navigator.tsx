@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
+  findFocusedRoute,
   NavigationContainer,
   type LinkingOptions,
   type ParamListBase,
@@ -11,8 +12,9 @@ import { addEventListener } from 'expo-linking';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useLayout, useTheme } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useDestination } from '@/contexts/DestinationContext';
 import { useText } from '@/hooks/useText';
-import type { WritableObservable } from '@/services/observable';
 import {
   addressOf,
   NOT_FOUND_ROUTE,
@@ -63,13 +65,14 @@ function Tabs(): ReactNode {
 }
 
 interface NavigatorProps {
-  destination: WritableObservable<string>;
   isForOtherAgency(path: string): boolean;
 }
 
-export function Navigator({ destination, isForOtherAgency }: NavigatorProps): ReactNode {
+export function Navigator({ isForOtherAgency }: NavigatorProps): ReactNode {
   const t = useText();
   const site = useSiteMap();
+  const destination = useDestination();
+  const isAccountLoading = useAccount().me.fetching;
   const { dark, colors } = useTheme();
   const [initialState] = useState(() => stateOf(destination.get(), site));
 
@@ -105,8 +108,20 @@ export function Navigator({ destination, isForOtherAgency }: NavigatorProps): Re
     }),
     [dark, colors],
   );
-  const remember = (): void =>
-    destination.set(getNextPath(navigationRef.getRootState() ?? initialState, site));
+
+  function updateDestination(): void {
+    const state = navigationRef.getRootState() ?? initialState;
+    const isOnInitialScreen =
+      findFocusedRoute(state)?.name === findFocusedRoute(initialState)?.name;
+    // The response may differ from the cached account. The navigator is then replaced, and the
+    // next one must start at the same path.
+    if (isAccountLoading && isOnInitialScreen) return;
+    destination.set(getNextPath(state, site));
+  }
+  const handleAccountLoaded = useEffectEvent(updateDestination);
+  useEffect(() => {
+    if (!isAccountLoading) handleAccountLoaded();
+  }, [isAccountLoading]);
 
   return (
     <NavigationContainer
@@ -114,8 +129,7 @@ export function Navigator({ destination, isForOtherAgency }: NavigatorProps): Re
       initialState={initialState}
       linking={linking}
       theme={theme}
-      onReady={remember}
-      onStateChange={remember}
+      onStateChange={updateDestination}
       documentTitle={{
         formatter: (options) => [options?.title, BRAND.name].filter(Boolean).join(' · '),
       }}
