@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.SALVER_APP_ID ?? 'app.salver';
+const serverUrl = process.env.SALVER_SERVER_URL;
 const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
@@ -11,6 +12,27 @@ const LOCATION_REASONS = {
   it: 'Salver verifica che tu sia in sede quando timbri l’entrata e mostra all’agenzia dove sei finché non timbri l’uscita.',
 };
 
+/**
+ * The paths that invites, e-mails and calendar feeds link to. They are listed because Android cannot
+ * exclude a path, and the web app's sign-in must return to the browser.
+ */
+const LINK_PATH_PREFIXES = [
+  '/app/calendar',
+  '/app/chat/',
+  '/app/check-in',
+  '/app/events/',
+  '/app/history',
+  '/app/join/',
+  '/app/live',
+  '/app/notifications',
+  '/app/payslips/',
+  '/app/shifts/',
+  '/app/team/',
+  '/app/timesheets',
+];
+/** Both platforms verify links over HTTPS only. */
+const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Salver',
   slug: 'salver',
@@ -19,7 +41,11 @@ const config: ExpoConfig = {
   description: 'Shifts, attendance and payroll for hospitality staffing agencies',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+  },
   android: {
     package: appId,
     adaptiveIcon: {
@@ -31,6 +57,12 @@ const config: ExpoConfig = {
     allowBackup: false,
     // expo-task-manager schedules persisted jobs, which Android rejects without this permission.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
   },
   locales: {
     es: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASONS.es } },
@@ -64,7 +96,7 @@ const config: ExpoConfig = {
     'expo-web-browser',
   ],
   extra: {
-    serverUrl: process.env.SALVER_SERVER_URL,
+    serverUrl,
     googleMaps: { ios: Boolean(iosMapsKey), android: Boolean(androidMapsKey) },
   },
 };

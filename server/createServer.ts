@@ -3,6 +3,7 @@ import { SECOND, type Clock } from '@salver/core/rules/time';
 import { features } from './features';
 import { connectDatabase } from './platform/database/connect';
 import { migrate } from './platform/database/migrate';
+import { serveAppLinks } from './platform/http/appLinks';
 import { createHttp, drainHttp } from './platform/http/createHttp';
 import type { LogStream } from './platform/http/logging';
 import { buildOpenApiDocument } from './platform/http/openApi';
@@ -65,6 +66,7 @@ export async function createServer({
     '/openapi.json',
     () => (apiDocument ??= buildOpenApiDocument(routes, settings.publicUrl)),
   );
+  if (settings.appLinks) serveAppLinks(app, settings.appLinks);
   if (webRoot) await serveWebApp(app, webRoot);
   const closeSockets = serveSockets(app.server, runtime);
   const timedWork = createTimedWork(runtime);

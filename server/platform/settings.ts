@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { readSignInSettings, type SignInSettings } from '../features/auth/settings';
 import { readBackupSettings, type BackupSettings } from '../features/backups/settings';
 import { readAll, readEnvironment, type Environment } from './environment';
+import { readAppLinkSettings, type AppLinkSettings } from './http/appLinks';
 import { readMailSettings, type MailSettings } from './mail/settings';
 
 export interface Settings {
@@ -22,6 +23,7 @@ export interface Settings {
   signIn: SignInSettings;
   mail?: MailSettings;
   backup?: BackupSettings;
+  appLinks?: AppLinkSettings;
 }
 
 export const readDatabaseUrl = (environment: Environment): string =>
@@ -70,6 +72,7 @@ export function readSettings(environment: Environment): Settings {
     signIn: () => readSignInSettings(environment),
     mail: () => readMailSettings(environment),
     backup: () => readBackupSettings(environment),
+    appLinks: () => readAppLinkSettings(environment),
   });
   return {
     ...parts,
