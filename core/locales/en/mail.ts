@@ -33,5 +33,6 @@ export const mail = {
     meetingPoint: 'Meeting point: {{text}}',
     dressCode: 'Dress code: {{text}}',
     coverage: '{{accepted}} of {{headcount}} booked',
+    truncated: 'Later events are in Salver only',
   },
 };

@@ -38,5 +38,6 @@ export const mail: typeof en = {
     meetingPoint: 'Punto de encuentro: {{text}}',
     dressCode: 'Vestimenta: {{text}}',
     coverage: '{{accepted}} de {{headcount}} confirmados',
+    truncated: 'Los eventos posteriores están solo en Salver',
   },
 };

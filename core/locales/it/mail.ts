@@ -38,5 +38,6 @@ export const mail: typeof en = {
     meetingPoint: 'Punto di ritrovo: {{text}}',
     dressCode: 'Abbigliamento: {{text}}',
     coverage: '{{accepted}} su {{headcount}} confermati',
+    truncated: 'Gli eventi successivi sono solo in Salver',
   },
 };

@@ -5,7 +5,7 @@ import { toIso } from '@salver/core/rules/time';
 import { handle, type Feature } from '../../platform/feature';
 import { CALLER_COLUMNS, type AgencyScope, type MemberScope } from '../../platform/scope';
 import { randomToken } from '../../platform/secrets';
-import { feedText } from './feedText';
+import { buildFeed } from './buildFeed';
 
 const FEED = 'GET /feeds/:token/shifts.ics';
 
@@ -51,7 +51,7 @@ export const feed: Feature = {
         return {
           name: 'shifts.ics',
           contentType: 'text/calendar; charset=utf-8',
-          bytes: Buffer.from(await feedText(scope, found(member))),
+          bytes: Buffer.from(await buildFeed(scope, found(member))),
         };
       }),
   }),
