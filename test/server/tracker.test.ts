@@ -87,6 +87,15 @@ describe.each([
     expect(await backend.getAttendance()).toMatchObject({ status: 'closed' });
   });
 
+  test('makes no request for a fix between pings while the server is failing', async () => {
+    await checkInAndTrack();
+    network.failures[PINGS] = 'server_error';
+    await emitFixAt('18:02');
+    const requestCount = network.routes.length;
+    await emitFixAt('18:02:01');
+    expect(network.routes).toHaveLength(requestCount);
+  });
+
   test('stops after a check-out on another device', async () => {
     await checkInAndTrack();
     await checkOutOnOtherDevice();

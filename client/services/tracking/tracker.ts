@@ -52,6 +52,7 @@ interface TrackerParts {
 /** The state is kept in storage, because the OS may start a new process for any location update. */
 export function createTracker({ storage, session, queue, sampler, clock }: TrackerParts): Tracker {
   const sampling = observable(false);
+  let hasNewPing = false;
 
   const saveState = (state: TrackingState): Promise<void> =>
     storage.setItem(STORAGE_KEY, JSON.stringify(state));
@@ -108,6 +109,7 @@ export function createTracker({ storage, session, queue, sampler, clock }: Track
         recordedAt: takenAt,
         payload: { assignmentId, fix },
       });
+      hasNewPing = true;
       await saveState({ ...state, lastPingAt: takenAt });
     });
   };
@@ -119,7 +121,14 @@ export function createTracker({ storage, session, queue, sampler, clock }: Track
       await stopSampling();
     });
 
-  sampler.deliverTo(handleSample, queue.flush);
+  /** iOS can deliver a fix every second, and a flush for each would bypass the queue's backoff. */
+  async function flushNewPings(): Promise<void> {
+    if (!hasNewPing) return;
+    hasNewPing = false;
+    await queue.flush();
+  }
+
+  sampler.deliverTo(handleSample, flushNewPings);
 
   queue.register('ping', {
     batchSize: PINGS_PER_REQUEST,
