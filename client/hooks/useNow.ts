@@ -9,9 +9,9 @@ export function useNow(step: number = 10 * SECOND): Instant {
   useEffect(() => {
     const timer = setInterval(() => {
       const next = clock.now();
-      setNow((last) => (Math.floor(next / step) === Math.floor(last / step) ? last : next));
+      if (Math.floor(next / step) !== Math.floor(now / step)) setNow(next);
     }, SECOND);
     return () => clearInterval(timer);
-  }, [clock, step]);
+  }, [clock, step, now]);
   return now;
 }

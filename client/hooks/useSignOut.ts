@@ -1,9 +1,12 @@
+import { SECOND } from '@salver/core/rules/time';
 import { useConfirm } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { deleteChatKeys } from '@/services/chat/storedKeys';
 import { useUnsent } from './useQueue';
 import { useText } from './useText';
+
+const SIGN_OUT_TIMEOUT = 3 * SECOND;
 
 /** Asks for confirmation, then clears the local session whether or not the server is reachable. */
 export function useSignOut(): () => Promise<void> {
@@ -30,7 +33,9 @@ export function useSignOut(): () => Promise<void> {
       checkbox: memberIds.length > 0 ? chatKeyCheckbox : undefined,
     });
     if (!isConfirmed) return;
-    await api.call('POST /auth/sign-out').catch(() => undefined);
+    await api
+      .call('POST /auth/sign-out', {}, { timeoutMs: SIGN_OUT_TIMEOUT })
+      .catch(() => undefined);
     await session.clear();
     if (shouldDeleteChatKeys) await deleteChatKeys(services, memberIds);
   };

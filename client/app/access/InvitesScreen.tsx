@@ -82,6 +82,10 @@ export default function InvitesScreen(): ReactNode {
                 icon="user-plus"
                 title={t('access.invites.emptyTitle')}
                 message={t('access.invites.emptyMessage')}
+                action={{
+                  label: t('access.invites.emptyAction'),
+                  onPress: () => setIsCreating(true),
+                }}
               />
             }
           />

@@ -83,6 +83,7 @@ export const access = {
     new: 'New invite',
     create: 'Create invite',
     emptyTitle: 'No open invites',
+    emptyAction: 'Invite people',
     emptyMessage: 'Invite one person, or share one link with your whole team.',
     audience: 'Who is it for?',
     audiences: {

@@ -84,6 +84,7 @@ export const access: typeof en = {
     new: 'Nueva invitación',
     create: 'Crear invitación',
     emptyTitle: 'No hay invitaciones abiertas',
+    emptyAction: 'Invitar a alguien',
     emptyMessage: 'Invita a una persona o comparte un enlace con todo el equipo.',
     audience: '¿Para quién es?',
     audiences: {

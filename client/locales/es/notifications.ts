@@ -46,7 +46,7 @@ export const notifications: typeof en = {
     removeMessage: 'Solo verás los avisos cuando abras Salver.',
   },
   feed: {
-    title: 'Suscripción de calendario',
+    title: 'Calendario externo',
     hint: 'Mira Salver en tu propio calendario',
     offTitle: 'Salver en tu propio calendario',
     worker:

@@ -85,6 +85,7 @@ export const access: typeof en = {
     new: 'Nuovo invito',
     create: 'Crea invito',
     emptyTitle: 'Nessun invito aperto',
+    emptyAction: 'Invita qualcuno',
     emptyMessage: 'Invita una persona o condividi un link con tutto il team.',
     audience: 'Per chi è?',
     audiences: {

@@ -46,7 +46,7 @@ export const notifications: typeof en = {
     removeMessage: 'Vedrai le notifiche solo quando apri Salver.',
   },
   feed: {
-    title: 'Abbonamento al calendario',
+    title: 'Calendario esterno',
     hint: 'Vedi Salver nel tuo calendario',
     offTitle: 'Salver nel tuo calendario',
     worker:

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { useRef, type ReactNode, type Ref } from 'react';
+import { Dimensions, ScrollView, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
@@ -20,6 +20,7 @@ interface ChipProps {
   /** By default a checkbox if `selected` is given, and otherwise a button. */
   role?: 'button' | 'checkbox' | 'radio';
   accessibleName?: string;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
 export function Chip({
@@ -32,6 +33,7 @@ export function Chip({
   disabled,
   role = selected === undefined ? 'button' : 'checkbox',
   accessibleName,
+  onLayout,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const ink = selected ? 'onPrimary' : 'soft';
@@ -41,6 +43,7 @@ export function Chip({
       label={accessibleName}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
+      onLayout={onLayout}
       disabled={disabled}
       style={[styles.chip, selected && styles.selected]}
     >
@@ -59,13 +62,19 @@ export function Chip({
   );
 }
 
+interface ChipRowProps extends ViewProps {
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}
+
 /** Chips that wrap. With `scroll`, a phone keeps them on one line that runs through the gutters. */
-export function ChipRow({ scroll, ...props }: ViewProps & { scroll?: boolean }): ReactNode {
+export function ChipRow({ scroll, scrollRef, ...props }: ChipRowProps): ReactNode {
   const styles = useStyles();
   const phone = useLayout() === 'phone';
   if (!scroll || !phone) return <View {...props} style={[styles.row, styles.wrap]} />;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -91,9 +100,20 @@ export function ChipGroup<Value extends OptionValue>({
   value: Value | null | undefined;
   onChange(value: NoInfer<Value>): void;
 }): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
+
+  /** Runs once, since a later selection is made on a chip that is already visible. */
+  function scrollToSelected({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (hasScrolled.current) return;
+    hasScrolled.current = true;
+    const overflow = layout.x + layout.width + space.gutter - Dimensions.get('window').width;
+    if (overflow > 0) scrollRef.current?.scrollTo({ x: overflow, animated: false });
+  }
+
   return (
     <Labelled {...frame}>
-      <ChipRow scroll={scroll} role="radiogroup" aria-label={frame.label}>
+      <ChipRow scroll={scroll} scrollRef={scrollRef} role="radiogroup" aria-label={frame.label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -101,6 +121,7 @@ export function ChipGroup<Value extends OptionValue>({
             role="radio"
             selected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={option.value === value ? scrollToSelected : undefined}
           />
         ))}
       </ChipRow>

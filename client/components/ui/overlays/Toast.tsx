@@ -1,11 +1,12 @@
 import { SECOND } from '@salver/core/rules/time';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useObservable } from '@/hooks/useObservable';
 import { useText } from '@/hooks/useText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { joinParts } from '../joinParts';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { radius, shadow, size, space } from '../theme/tokens';
@@ -30,6 +31,8 @@ export function Toast(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
+    // VoiceOver and TalkBack do not announce a view because of its role, as browsers do.
+    AccessibilityInfo.announceForAccessibility(joinParts(toast.title, toast.message));
     const seconds = toast.retry || toast.action || toast.tone === 'red' ? 10 : 4;
     const timer = setTimeout(() => current.set(null), seconds * SECOND);
     return () => clearTimeout(timer);
