@@ -1,8 +1,9 @@
 import type { Fix } from '@salver/core/rules/geo';
 import { SECOND } from '@salver/core/rules/time';
 import * as Location from 'expo-location';
+import { AppState } from 'react-native';
 import { deviceSampler } from './tracking/deviceSampler';
-import { fixOf } from './tracking/fixOf';
+import { toFix } from './tracking/toFix';
 import type { Sampler } from './tracking/Sampler';
 
 const FIX_TIMEOUT = 10 * SECOND;
@@ -14,29 +15,53 @@ export interface PositionSource {
   /** Shows the system's prompt. Give the reason first. */
   requestPermission(): Promise<PositionPermission>;
   /**
-   * Resolves to a new fix, or to null without permission or after `FIX_TIMEOUT`. `silent` suppresses
-   * Android's dialog that offers to turn location services on.
+   * Resolves to a new fix, or to null without permission, after `FIX_TIMEOUT` or when the app moves
+   * to the background. `silent` suppresses Android's dialog that offers to turn location on.
    */
   currentFix(options?: { silent: boolean }): Promise<Fix | null>;
   /** The positions that tracking draws on. */
   sampler: Sampler;
 }
 
-// A browser repeats an old fix unless `maximumAge` is 0.
-const FRESH = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+const FIX_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  // A browser repeats an old fix unless `maximumAge` is 0.
+  maximumAge: 0,
+  // Android's dialog moves the app to the background, so `getCurrentFix` shows it beforehand.
+  mayShowUserSettingsDialog: false,
+};
 
-const currentFix = ({ silent } = { silent: false }): Promise<Fix | null> =>
-  new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT);
-    Location.getCurrentPositionAsync({ ...FRESH, mayShowUserSettingsDialog: !silent })
-      .then((location) => resolve(fixOf(location)))
-      .catch(() => resolve(null))
-      .finally(() => clearTimeout(timer));
+/**
+ * Resolves to null as soon as the app moves to the background. The OS suspends timers and location
+ * requests there, and may kill the process before the punch that awaits the fix has been saved.
+ */
+function requestFix(): Promise<Fix | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => finishRequest(null), FIX_TIMEOUT);
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') finishRequest(null);
+    });
+    function finishRequest(fix: Fix | null): void {
+      clearTimeout(timer);
+      subscription.remove();
+      resolve(fix);
+    }
+    Location.getCurrentPositionAsync(FIX_OPTIONS).then(
+      (location) => finishRequest(toFix(location)),
+      () => finishRequest(null),
+    );
   });
+}
+
+async function getCurrentFix({ silent } = { silent: false }): Promise<Fix | null> {
+  // If the dialog is declined, GPS alone may still give a fix.
+  if (!silent) await Location.enableNetworkProviderAsync().catch(() => undefined);
+  return requestFix();
+}
 
 export const devicePosition: PositionSource = {
   permission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-  currentFix,
-  sampler: deviceSampler(currentFix),
+  currentFix: getCurrentFix,
+  sampler: deviceSampler(getCurrentFix),
 };

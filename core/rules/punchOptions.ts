@@ -5,6 +5,8 @@ import { HOUR, toInstant, type Instant } from './time';
 
 /** How long a shift remains the current one after its check-out. */
 const SUMMARY_DURATION = 2 * HOUR;
+/** How long after its end a shift with no check-out takes precedence over the next shift. */
+const MISSED_CHECK_OUT_DURATION = 12 * HOUR;
 
 /** Whether the attendance is open at `now`, whether or not the auto-close job has run. */
 export const isCheckedIn = ({ attendance, booking }: RosterEntry, now: Instant): boolean =>
@@ -45,11 +47,15 @@ export function getCurrentEntry<Entry extends RosterEntry>(
   roster: readonly Entry[],
   now: Instant,
 ): Entry | undefined {
+  const missedCheckOuts = roster.filter((entry) => getNextDirection(entry, now) === 'out');
   return (
     roster.find((entry) => isCheckedIn(entry, now)) ??
     roster.find((entry) => getNextDirection(entry, now) === 'in') ??
     roster.findLast((entry) => isRecentlyCheckedOut(entry, now)) ??
-    roster.findLast((entry) => getNextDirection(entry, now) === 'out') ??
-    roster.find((entry) => isUpcoming(entry, now))
+    missedCheckOuts.findLast(
+      ({ booking }) => now <= toInstant(booking.endsAt) + MISSED_CHECK_OUT_DURATION,
+    ) ??
+    roster.find((entry) => isUpcoming(entry, now)) ??
+    missedCheckOuts.at(-1)
   );
 }

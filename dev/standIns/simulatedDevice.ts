@@ -35,9 +35,9 @@ function createPositionSource(getOverride: () => PositionOverride | undefined): 
     return override.mode === 'denied' ? 'denied' : 'granted';
   }
 
-  async function getCurrentFix(): Promise<Fix | null> {
+  async function getCurrentFix(options?: { silent: boolean }): Promise<Fix | null> {
     const override = getOverride();
-    if (!override) return position.currentFix();
+    if (!override) return position.currentFix(options);
     return override.mode === 'denied'
       ? null
       : { ...override.point, accuracyM: SIMULATED_ACCURACY_M };

@@ -1,7 +1,9 @@
 import { Refusal } from '@salver/core/api/refusal';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { phoneOs } from './support/phoneOs';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { phoneOs, setAppState } from './support/phoneOs';
 import { createPhone, getIsoTime, pressButton } from './support/eventDay';
+import { membershipOf } from './support/renderApp';
 
 const FAR_AWAY = { lat: 45.4645, lng: 9.19 };
 
@@ -40,6 +42,88 @@ test('the fix of a check-in replaces the displayed distance immediately', async 
   await pressButton('Check in');
   await screen.findByText('Checked in');
   expect(screen.getByText('You are at the venue')).toBeOnTheScreen();
+});
+
+test('a slow fix from before the check-in does not replace the displayed distance', async () => {
+  const venuePosition = phoneOs.position;
+  let resolveFix;
+  phoneOs.position = FAR_AWAY;
+  phoneOs.fixDelay = new Promise((resolve) => {
+    resolveFix = resolve;
+  });
+  await phone.launch('CheckIn');
+  await screen.findByText('Finding your position…');
+  Object.assign(phoneOs, { position: venuePosition, fixDelay: undefined });
+  await pressButton('Check in');
+  await screen.findByText('Checked in');
+  await act(async () => resolveFix());
+  expect(screen.getByText('You are at the venue')).toBeOnTheScreen();
+});
+
+test('the distance refusal disappears when the worker reaches the venue', async () => {
+  const venuePosition = phoneOs.position;
+  phoneOs.position = FAR_AWAY;
+  await phone.launch('CheckIn');
+  await pressButton('Check in');
+  await screen.findByText(/You are 500\sm from the venue/);
+  phoneOs.position = venuePosition;
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'More' }));
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Check in' }));
+  await screen.findByText('You are at the venue');
+  expect(screen.queryByText(/500\sm/)).toBeNull();
+});
+
+test('a check-out is saved when the phone is locked before the fix arrives', async () => {
+  await phone.recordRollCall('in', assignmentId);
+  phone.setTime('23:00');
+  phoneOs.fixDelay = new Promise(() => {});
+  await phone.launch('CheckIn');
+  await pressButton('Check out');
+  await setAppState('background');
+  expect(phone.server.getAttendance(assignmentId).checkOutAt).toBe(getIsoTime('23:00'));
+});
+
+test('a fix with a negative accuracy counts as no location', async () => {
+  phoneOs.accuracyM = -1;
+  await phone.launch('CheckIn');
+  await pressButton('Check in');
+  await expectAttendance({ flags: ['no_location'] });
+});
+
+test('a screen reader announces the check-in', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await phone.launch('CheckIn');
+  await pressButton('Check in');
+  await screen.findByText('Checked in at 18:00');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Checked in at 18:00');
+});
+
+test('a check-out after the auto-close states the time that it would record', async () => {
+  const morningId = phone.server.addBooking({ memberId: 'member-1', start: '06:00', end: '09:00' });
+  phone.setTime('06:00');
+  await phone.recordRollCall('in', morningId);
+  phone.setTime('16:00');
+  await phone.launch('CheckIn');
+  await pressButton('Check out');
+  await screen.findByText(/ended on 7 May, 09:00, and checking out records 7 May, 16:00/);
+  expect(phone.server.getAttendance(morningId).checkOutAt).toBeNull();
+});
+
+test('a shift with another agency opens from the Check in tab', async () => {
+  const client = phone.server.createClient(() => 'member-1');
+  const otherAgency = { id: 'agency-2', name: 'Sol Eventos' };
+  await phone.launch('CheckIn', {
+    memberships: [membershipOf('worker'), membershipOf('worker', {}, otherAgency)],
+    replies: {
+      'GET /me/bookings': (_request, { agencyId }) =>
+        agencyId === otherAgency.id
+          ? client.call('GET /me/bookings')
+          : { bookings: [], events: [], punchIds: [] },
+    },
+  });
+  await screen.findByText('You have a shift with Sol Eventos');
+  await pressButton('Open');
+  expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
 });
 
 test('a refused worker can send a claim', async () => {

@@ -164,6 +164,8 @@ describe('the shift on the Check in tab', () => {
     ['the one just checked out of', [checkIn, checkOut], 9, 'second'],
     ['the next one 2 hours after a check-out', [checkIn, checkOut], 10, 'third'],
     ['the one with a missed check-out', [checkIn], 20, 'second'],
+    ['the next one, over 12 hours after a missed check-out', [checkIn], 23, 'third'],
+    ['the one with an old missed check-out, if no other is left', [checkIn], 30, 'second'],
     ['the one that has opened, despite a missed check-out', [checkIn], 24, 'third'],
     ['none after the last one', [], 30, undefined],
   ])('is %s', (_title, punches, hour, expectedId) => {

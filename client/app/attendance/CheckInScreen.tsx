@@ -2,6 +2,7 @@ import { getCurrentEntry, getNextDirection } from '@salver/core/rules/punchOptio
 import { useState, type ReactNode } from 'react';
 import { CheckInView } from '@/components/attendance/CheckInView';
 import { ClockHeader } from '@/components/attendance/ClockHeader';
+import { OtherAgencyBanners } from '@/components/attendance/OtherAgencyBanners';
 import { EmptyState, ReadView, Screen } from '@/components/ui';
 import { useBookings } from '@/hooks/useBookings';
 import { useNavigate } from '@/hooks/useNavigate';
@@ -26,6 +27,7 @@ export default function CheckInScreen(): ReactNode {
         {() => (
           <>
             <ClockHeader entry={entry} />
+            <OtherAgencyBanners />
             {entry ? (
               <CheckInView entry={entry} roster={roster} onSelect={setSelectedId} />
             ) : (

@@ -1,5 +1,5 @@
 import { getNextDirection, isCheckedIn } from '@salver/core/rules/punchOptions';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VenueMap } from '@/components/map';
 import { ChipGroup, joinParts, makeStyles, radius, space, useLayout } from '@/components/ui';
@@ -33,7 +33,11 @@ export function CheckInView({ entry, roster, onSelect }: CheckInViewProps): Reac
   const isStacked = useLayout() !== 'wide';
   const needsPosition =
     getNextDirection(entry, now) === 'in' || (tracking === 'continuous' && isCheckedIn(entry, now));
-  const { fix, setFix } = useLivePosition(needsPosition);
+  const livePosition = useLivePosition(needsPosition);
+
+  // The punch button is last, and must stay visible if large text or a banner overflows the panel.
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollToButton = (): void => scrollRef.current?.scrollToEnd({ animated: false });
 
   const options = roster
     .filter((other) => other === entry || getNextDirection(other, now))
@@ -53,13 +57,19 @@ export function CheckInView({ entry, roster, onSelect }: CheckInViewProps): Reac
         <VenueMap
           label={t('attendance.map', { venue: entry.venue.name })}
           venue={entry.venue}
-          ownPosition={fix}
+          ownPosition={livePosition.fix}
           inset={{ bottom: isStacked ? radius.sheet : 0 }}
         />
       </View>
       <View style={isStacked ? styles.bottomPanel : [styles.sidePanel, styles.card]}>
-        {needsPosition && <DistanceBar entry={entry} fix={fix} />}
-        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+        {needsPosition && <DistanceBar entry={entry} fix={livePosition.fix} />}
+        <ScrollView
+          ref={scrollRef}
+          onLayout={scrollToButton}
+          onContentSizeChange={scrollToButton}
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
           {options.length > 1 && (
             <ChipGroup
               label={t('attendance.shift')}
@@ -76,7 +86,7 @@ export function CheckInView({ entry, roster, onSelect }: CheckInViewProps): Reac
             key={entry.assignmentId}
             entry={entry}
             roster={roster}
-            onFix={setFix}
+            livePosition={livePosition}
             large
           />
           <TrackingStatus />

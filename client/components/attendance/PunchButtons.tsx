@@ -1,38 +1,34 @@
 import { checkInOpensAt, isCheckInOpen } from '@salver/core/rules/checkIn';
-import type { Fix } from '@salver/core/rules/geo';
 import { getNextDirection, isUpcoming } from '@salver/core/rules/punchOptions';
-import { localDate, MINUTE, SECOND, toInstant } from '@salver/core/rules/time';
+import { localDate, SECOND } from '@salver/core/rules/time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, radius, Stack, useConfirm } from '@/components/ui';
+import { Banner, Button, radius, Stack } from '@/components/ui';
 import type { BookedShift } from '@/hooks/useBookings';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useRefusalText } from '@/hooks/useRefusalText';
 import { useText } from '@/hooks/useText';
+import { useConfirmCheckOut } from './useConfirmCheckOut';
+import type { LivePosition } from './useLivePosition';
 import { usePunch } from './usePunch';
-
-/** A check-out cannot be undone, so one this long before the scheduled end is confirmed first. */
-const EARLY_CHECK_OUT_MARGIN = 60 * MINUTE;
-/** So is one this soon after the check-in, whose button was in the same position. */
-const DOUBLE_TAP_WINDOW = 10 * SECOND;
 
 interface PunchButtonsProps {
   entry: BookedShift;
   roster: readonly BookedShift[];
   large?: boolean;
-  /** Receives the fix that a punch takes. */
-  onFix?(fix: Fix | null): void;
+  /** The position that is displayed beside the buttons. A punch updates it. */
+  livePosition?: LivePosition;
 }
 
 /** The check-in or check-out button that applies to `entry` now, with the reason for a refusal. */
-export function PunchButtons({ entry, roster, large, onFix }: PunchButtonsProps): ReactNode {
+export function PunchButtons({ entry, roster, large, livePosition }: PunchButtonsProps): ReactNode {
   const t = useText();
   const format = useFormat();
-  const confirm = useConfirm();
+  const confirmCheckOut = useConfirmCheckOut();
   const getRefusalText = useRefusalText();
   const now = useNow(SECOND);
-  const { checkIn, checkOut, sendClaim, refusal, busy } = usePunch(entry, roster, onFix);
+  const { checkIn, checkOut, sendClaim, refusal, busy } = usePunch(entry, roster, livePosition);
   const { shift, attendance } = entry;
   const style = large && styles.large;
 
@@ -50,16 +46,7 @@ export function PunchButtons({ entry, roster, large, onFix }: PunchButtonsProps)
   const canReplaceClaim = attendance?.claim === 'pending' && isCheckInOpen(shift, now);
 
   async function confirmAndCheckOut(): Promise<void> {
-    const isEarly = now < toInstant(shift.endsAt) - EARLY_CHECK_OUT_MARGIN;
-    const isDoubleTap = attendance && now < toInstant(attendance.checkInAt) + DOUBLE_TAP_WINDOW;
-    const question = {
-      title: t('attendance.earlyCheckOut.title'),
-      message: t('attendance.earlyCheckOut.message', {
-        time: format.time(shift.endsAt, shift.timeZone),
-      }),
-      action: t('attendance.checkOut'),
-    };
-    if ((!isEarly && !isDoubleTap) || (await confirm(question))) checkOut();
+    if (await confirmCheckOut(entry)) checkOut();
   }
 
   return (

@@ -1,6 +1,6 @@
 import type { Fix } from '@salver/core/rules/geo';
 import { SECOND } from '@salver/core/rules/time';
-import { use, useEffect, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { InViewContext } from '@/contexts/InViewContext';
 import { useLocationPermission } from '@/contexts/LocationPermissionContext';
@@ -9,7 +9,7 @@ import { useLocationConsent } from '@/hooks/useLocationConsent';
 
 const REFRESH_INTERVAL = 10 * SECOND;
 
-interface LivePosition {
+export interface LivePosition {
   /** Undefined until the first attempt completes, and null if the last attempt failed. */
   fix: Fix | null | undefined;
   /** Displays a fix that was taken elsewhere, without waiting for the next refresh. */
@@ -23,6 +23,7 @@ export function useLivePosition(enabled: boolean): LivePosition {
   const { status, refresh } = useLocationPermission();
   const isVisible = use(InViewContext);
   const [fix, setFix] = useState<Fix | null>();
+  const externalFixCount = useRef(0);
   const isActive = enabled && isVisible && consent.granted && status === 'granted';
 
   // Another screen may have requested the permission.
@@ -35,8 +36,10 @@ export function useLivePosition(enabled: boolean): LivePosition {
     let isCancelled = false;
     async function updateFix(): Promise<void> {
       if (AppState.currentState === 'background') return;
+      const countAtRequest = externalFixCount.current;
       const nextFix = await position.currentFix({ silent: true });
-      if (!isCancelled) setFix(nextFix);
+      const isSuperseded = externalFixCount.current !== countAtRequest;
+      if (!isCancelled && !isSuperseded) setFix(nextFix);
     }
     void updateFix();
     const timer = setInterval(updateFix, REFRESH_INTERVAL);
@@ -47,5 +50,10 @@ export function useLivePosition(enabled: boolean): LivePosition {
     };
   }, [isActive, position]);
 
-  return { fix: isActive ? fix : undefined, setFix };
+  function setExternalFix(externalFix: Fix | null): void {
+    externalFixCount.current++;
+    setFix(externalFix);
+  }
+
+  return { fix: isActive ? fix : undefined, setFix: setExternalFix };
 }

@@ -1,6 +1,5 @@
 import { Refusal } from '@salver/core/api/refusal';
-import { checkInRefusal } from '@salver/core/rules/checkIn';
-import type { Fix } from '@salver/core/rules/geo';
+import { checkInRefusal, whereabouts } from '@salver/core/rules/checkIn';
 import type { Direction, Punch } from '@salver/core/rules/punches';
 import { isCheckedIn } from '@salver/core/rules/punchOptions';
 import { useState } from 'react';
@@ -15,6 +14,7 @@ import { useText } from '@/hooks/useText';
 import { playHaptic } from '@/services/haptics';
 import type { PositionPermission } from '@/services/position';
 import { enqueuePunch } from '@/services/queue/enqueuePunch';
+import type { LivePosition } from './useLivePosition';
 import { useExplainLocation, useRequestLocation } from './useLocationPrompts';
 
 interface PunchActions {
@@ -31,7 +31,7 @@ interface PunchActions {
 export function usePunch(
   entry: BookedShift,
   roster: readonly BookedShift[],
-  onFix?: (fix: Fix | null) => void,
+  livePosition?: LivePosition,
 ): PunchActions {
   const t = useText();
   const format = useFormat();
@@ -94,8 +94,8 @@ export function usePunch(
     const status = consent.granted ? await resolvePermission(direction) : undefined;
     // The time is read before the fix, so that a slow fix cannot make the worker late.
     const at = clock.now();
-    const fix = status === 'granted' ? await position.currentFix() : null;
-    onFix?.(fix);
+    const fix = status === 'granted' ? await position.currentFix({ silent: !isCheckIn }) : null;
+    livePosition?.setFix(fix);
 
     const cause = isCheckIn ? checkInRefusal(entry.booking, at, fix) : null;
     const claim = allowClaim && cause?.key === 'too_far';
@@ -112,7 +112,9 @@ export function usePunch(
     reportSuccess(punch, status === 'denied');
   });
 
-  const isObsolete = refusal?.key === 'too_far' && entry.booking.radiusOverridden;
+  const isAtVenue =
+    livePosition?.fix && whereabouts(livePosition.fix, entry.venue).side === 'inside';
+  const isObsolete = refusal?.key === 'too_far' && (isAtVenue || entry.booking.radiusOverridden);
   return {
     checkIn: () => void run('in', false),
     checkOut: () => void run('out', false),

@@ -26,7 +26,7 @@ export const attendance = {
     in: 'Checked in at {{time}}',
     out: 'Checked out at {{time}}',
     claim: 'Saved for the organiser at {{time}}',
-    offline: 'Saved on this device. It will be sent when you are back online.',
+    offline: 'Saved on this device. It is sent as soon as Salver is open and online.',
     withoutLocation: 'Salver may not read your location, so it is marked “no location”.',
   },
   empty: {
@@ -43,6 +43,12 @@ export const attendance = {
     title: 'Check out early?',
     message: 'Your shift ends at {{time}}. You cannot check in to it again.',
   },
+  lateCheckOut: {
+    title: 'Have you worked until now?',
+    message:
+      'This shift ended on {{end}}, and checking out records {{now}}. If you left earlier, query its hours in History instead.',
+  },
+  otherAgency: { title: 'You have a shift with {{agency}}', action: 'Open' },
   distance: {
     locating: 'Finding your position…',
     unknown: 'Your position is not clear',

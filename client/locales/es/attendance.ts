@@ -32,7 +32,8 @@ export const attendance: typeof en = {
     in: 'Entrada fichada a las {{time}}',
     out: 'Salida fichada a las {{time}}',
     claim: 'Guardado para el responsable a las {{time}}',
-    offline: 'Guardado en este dispositivo. Se enviará cuando vuelvas a tener conexión.',
+    offline:
+      'Guardado en este dispositivo. Se enviará en cuanto Salver esté abierto y con conexión.',
     withoutLocation: 'Salver no puede leer tu ubicación, así que queda como «sin ubicación».',
   },
   empty: {
@@ -49,6 +50,12 @@ export const attendance: typeof en = {
     title: '¿Fichar la salida antes de hora?',
     message: 'Tu turno termina a las {{time}}. No podrás volver a fichar la entrada.',
   },
+  lateCheckOut: {
+    title: '¿Has trabajado hasta ahora?',
+    message:
+      'Este turno terminó el {{end}} y la salida se registrará el {{now}}. Si te fuiste antes, pide que revisen las horas desde el Historial.',
+  },
+  otherAgency: { title: 'Tienes un turno con {{agency}}', action: 'Abrir' },
   distance: {
     locating: 'Buscando tu ubicación…',
     unknown: 'Tu ubicación no está clara',

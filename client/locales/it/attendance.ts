@@ -32,7 +32,7 @@ export const attendance: typeof en = {
     in: 'Entrata timbrata alle {{time}}',
     out: 'Uscita timbrata alle {{time}}',
     claim: 'Salvato per il responsabile alle {{time}}',
-    offline: 'Salvato su questo dispositivo. Sarà inviato quando tornerai online.',
+    offline: 'Salvato su questo dispositivo. Sarà inviato appena Salver è aperto e online.',
     withoutLocation: 'Salver non può leggere la tua posizione, quindi risulta «senza posizione».',
   },
   empty: {
@@ -49,6 +49,12 @@ export const attendance: typeof en = {
     title: 'Timbrare l’uscita in anticipo?',
     message: 'Il tuo turno finisce alle {{time}}. Non potrai timbrare di nuovo l’entrata.',
   },
+  lateCheckOut: {
+    title: 'Hai lavorato fino a ora?',
+    message:
+      'Fine del turno: {{end}}. Uscita che verrà registrata: {{now}}. Se hai finito prima, chiedi una verifica delle ore dallo Storico.',
+  },
+  otherAgency: { title: 'Hai un turno con {{agency}}', action: 'Apri' },
   distance: {
     locating: 'Ricerca della posizione…',
     unknown: 'La tua posizione non è chiara',
@@ -72,8 +78,8 @@ export const attendance: typeof en = {
   },
   tracking: {
     noticeTitle: 'In turno a {{event}}',
-    on: 'Condividi la posizione finché non timbri l’uscita',
-    onPage: 'Condividi la posizione finché questa pagina è aperta',
+    on: 'Posizione condivisa finché non timbri l’uscita',
+    onPage: 'Posizione condivisa finché questa pagina è aperta',
     off: {
       continuous: 'Non stai condividendo la posizione. È condivisa solo mentre sei in turno.',
       punches: 'La posizione è registrata solo quando timbri l’entrata e l’uscita.',

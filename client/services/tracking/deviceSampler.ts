@@ -1,7 +1,7 @@
 import { SECOND } from '@salver/core/rules/time';
 import * as Location from 'expo-location';
 import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
-import { fixOf } from './fixOf';
+import { toFix } from './toFix';
 import type { pollingSampler } from './pollingSampler';
 
 const TASK = 'salver.tracking';
@@ -14,7 +14,7 @@ export const deviceSampler: typeof pollingSampler = () => ({
   deliverTo(listener, beforeSuspend) {
     defineTask<{ locations: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
       for (const location of data?.locations ?? []) {
-        await listener(async () => fixOf(location), Math.round(location.timestamp));
+        await listener(async () => toFix(location), Math.round(location.timestamp));
       }
       await beforeSuspend();
     });
