@@ -88,7 +88,6 @@ function runFullSearch(state: BlockState, context: PhaseContext): void {
 
 /** Cheapest first. Each phase runs on the blocks that the earlier phases left unsolved. */
 const PHASES: Phase[] = [
-  { endProgress: 0.2, run: ({ plan }) => fillByAugmentingPaths(plan) },
   { endProgress: 0.8, run: runRelaxation },
   { endProgress: 0.9, run: runRestrictedSearch },
   { endProgress: 1, run: runFullSearch },
@@ -134,7 +133,9 @@ export function solvePlan(
     .map((block): BlockState => ({ plan: planShiftByShift(block), objectiveBound: Infinity }))
     .sort((a, b) => countCandidates(a) - countCandidates(b));
   const baselineCount = sumOf(states, ({ plan }) => plan.filledCount);
-  let progress = 0.1;
+  // This is fast and gains most of the slots, so it runs even if `deadline` has passed.
+  for (const { plan } of states) fillByAugmentingPaths(plan);
+  let progress = 0.2;
   let reportedAt = 0;
 
   function reportSolution(): void {
