@@ -11,7 +11,7 @@ export interface Announcements {
   shiftsCancelled: { shiftIds: string[] };
   /** People were booked on these shifts, or are booked no longer. */
   crewChanged: { shiftIds: string[] };
-  /** Members joined or were added, or their role, account or active state changed. */
+  /** Members joined, or their role, account or active state changed. */
   membersChanged: { memberIds: string[] };
   /** Announced as well as `membersChanged`. */
   memberDeactivated: { memberId: string };

@@ -1,6 +1,6 @@
 import { convertToE164 } from '@salver/core/rules/phone';
-import { emailIn, itemsIn, phoneIn } from '@salver/core/rules/staffFile/cells';
-import { languagesIn } from '@salver/core/rules/staffFile/languages';
+import { emailIn, itemsIn, parsePhone } from '@salver/core/rules/staffFile/cells';
+import { parseLanguages } from '@salver/core/rules/staffFile/languages';
 import { createMatcher } from '@salver/core/rules/staffFile/matching';
 import { readSheet } from '@salver/core/rules/staffFile/readSheet';
 import fc from 'fast-check';
@@ -21,6 +21,7 @@ describe('headings', () => {
       'COGNOME|NOME|Cell.|Mansione|Comune di residenza|Matricola',
       'lastName firstName phone skills town payrollNumber',
     ],
+    ['Nominativo|Recapito telefonico|Professione|Cod. dip.', 'name phone skills payrollNumber'],
     ['Cognome e nome|Comune di nascita|Codice fiscale', 'name ignore ignore'],
     [
       'Nombre|Primer apellido|Segundo apellido|Tfno. móvil|Nº de empleado',
@@ -69,6 +70,35 @@ describe('headings', () => {
     });
   });
 
+  test.each([
+    ['Nominativo|Contatti||Lingue', '|Telefono|Email|'],
+    ['Anagrafica|||Lingue', 'Nominativo|Telefono|Email|'],
+  ])('the merged header "%s" over "%s" is read as one', (upper, lower) => {
+    expect(parseLines(upper, lower, 'Ana Gil|3331234567|ana@example.com|inglese')).toMatchObject({
+      people: [{ phone: '+393331234567', email: 'ana@example.com', languages: ['en'] }],
+      problems: [],
+    });
+  });
+
+  test('long numbers are phones under "Recapito", but not under "Partita IVA"', () => {
+    const { columns } = parseLines('Nome|Partita IVA|Recapito', 'Ana Gil|01234567890|3331234567');
+    expect(columns.map(({ field }) => field)).toEqual(['name', 'ignore', 'phone']);
+  });
+
+  test('a column for each language is read from its ticks and levels', () => {
+    const { people } = parseLines('Nome|Inglese|Francese|Tedesco|Russo', 'Ana Gil|B2|no|sì|');
+    expect(people[0].languages).toEqual(['en', 'de']);
+  });
+
+  test('a column for each skill is read from its ticks', () => {
+    const cells = [
+      ['Nome', 'Cameriere', 'Barman'],
+      ['Ana Gil', 'no', 'X'],
+    ];
+    const { people } = readSheet(cells, 'IT', ['name', 'skills', 'skills']);
+    expect(people[0].skills).toEqual(['Barman']);
+  });
+
   test('a sheet without a name column reports no_name_column', () => {
     const sheet = parseLines('Phone|Skills', '3331234567|waiter');
     expect([sheet.people, listProblems(sheet)]).toEqual([[], ['1 no_name_column']]);
@@ -89,8 +119,11 @@ describe('cells', () => {
     '3.331234567E+09',
     '333 1234567 / 02 12345678',
     'cell. 333 1234567',
+    '3331234567 3471234567',
+    '3331234567 e 3471234567',
+    '333/1234567 - 347/1234567',
   ])('the phone "%s" is +393331234567 in Italy', (cell) => {
-    expect(phoneIn(cell, 'IT')).toBe('+393331234567');
+    expect(parsePhone(cell, 'IT')).toBe('+393331234567');
   });
 
   test('a numeric phone cell has its leading zero or plus restored', () => {
@@ -99,10 +132,10 @@ describe('cells', () => {
     expect(convertToE164('34612345678', 'IT')).toBe('+34612345678');
   });
 
-  test.each(['12345', '333 123', 'ask Marta', '333 123 4567 890', '3.33123E+09'])(
+  test.each(['12345', '333 123', 'ask Marta', '333 123 4567 890', '3.33123E+09', '03/05/2027'])(
     '"%s" is rejected as a phone number',
     (cell) => {
-      expect(phoneIn(cell, 'IT')).toBeUndefined();
+      expect(parsePhone(cell, 'IT')).toBeUndefined();
     },
   );
 
@@ -139,8 +172,9 @@ describe('cells', () => {
     ['IT/ES/EN', 'it es en'],
     ['ita eng ted', 'it en de'],
     ['Deutsch and Français', 'de fr'],
+    ['ENG fluent, Română: nativo, русский A2', 'en ro ru'],
   ])('the languages "%s" are %s', (cell, codes) => {
-    expect(itemsIn(cell).flatMap(languagesIn).join(' ')).toBe(codes);
+    expect(itemsIn(cell).flatMap(parseLanguages).join(' ')).toBe(codes);
   });
 
   test('a name is the same together, apart, or with the surname first', () => {
@@ -150,6 +184,32 @@ describe('cells', () => {
       parseLines('Name', 'Gil, Ana'),
     ];
     expect(names.map(({ people }) => people[0].name)).toEqual(['Ana Gil', 'Ana Gil', 'Ana Gil']);
+  });
+
+  test('a level that is separated from its language is not a problem', () => {
+    const sheet = parseLines('Name|Languages', 'Ana Gil|inglese, B2; Deutsch - base');
+    expect(sheet).toMatchObject({ people: [{ languages: ['en', 'de'] }], problems: [] });
+  });
+
+  test.each([
+    'CAMERIERI||',
+    'Chiamare prima di confermare||',
+    'Totale|2|',
+    'Dipendenti attivi||2',
+    'Ultimo aggiornamento||03/05/2027',
+  ])('the row "%s" is not a person', (line) => {
+    const sheet = parseLines('Cognome|Nome|Telefono', 'Gil|Ana|3331234567', line);
+    expect(listProblems(sheet)).toEqual(['3 row_not_a_name']);
+    expect(sheet.people).toHaveLength(1);
+  });
+
+  test.each([
+    ['Ana Gil', 'Luca d’Amico'],
+    ['ana gil', 'luca greco'],
+    ['Ana', 'Luca'],
+  ])('after "%s", the name "%s" needs no details', (firstName, secondName) => {
+    const { people } = parseLines('Name|Phone', `${firstName}|3331234567`, `${secondName}|`);
+    expect(people.map(({ name }) => name)).toEqual([firstName, secondName]);
   });
 
   test('each problem is reported with its row number', () => {
@@ -202,8 +262,8 @@ describe('identity matching', () => {
   });
   function matchRows(members, rows) {
     const matcher = createMatcher();
-    members.forEach(matcher.know);
-    return rows.map((row, index) => matcher.match({ ...row, row: index + 1 }));
+    members.forEach(matcher.addMember);
+    return rows.map((row, index) => matcher.matchRow({ ...row, row: index + 1 }));
   }
   const ana = createIdentity('Ana Gil', {
     id: 'ana',

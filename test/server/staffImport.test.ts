@@ -67,6 +67,19 @@ describe('reading a file', () => {
           { sheet: 'List', data: [[], ...ROWS] },
         ]),
     ],
+    [
+      'a workbook whose list follows an empty sheet, a template and clients',
+      () =>
+        buildXlsx([
+          { sheet: 'Empty', data: [] },
+          { sheet: 'Template', data: [ROWS[0]] },
+          {
+            sheet: 'Clients',
+            data: [['Client', ...ROWS[0].slice(1), 'Emergency'], ['Hotel Roma']],
+          },
+          { sheet: 'List', data: ROWS },
+        ]),
+    ],
   ])('%s gives the same people as the clean file', async (_, buildFile) => {
     const people = await parsePeople(await buildFile());
     expect(people.map(({ name }) => name)).toEqual([
@@ -83,6 +96,33 @@ describe('reading a file', () => {
       const text = `Name;Notes\n${`Ana Gil;${'available at weekends '.repeat(10)}\n`.repeat(500)}José Muñoz;`;
       const people = await parsePeople(iconv.encode(text, encoding));
       expect(people.at(-1).name).toBe('José Muñoz');
+    },
+  );
+
+  describe.each(['windows-1252', 'utf-8', 'utf-16le'])('a file in %s', (encoding) => {
+    test.each(['Nicolò Carrà', 'Luca Cantù', 'Ana Muñoz', 'João Silva'])(
+      'keeps its only accented name, %s',
+      async (name) => {
+        const text = `Nome;Email\n${'Mario Bianchi;mario@example.com\n'.repeat(3)}${name};`;
+        expect((await parsePeople(iconv.encode(text, encoding))).at(-1).name).toBe(name);
+      },
+    );
+  });
+
+  test("a file that is not Unicode is read in the code page of the agency's country", async () => {
+    const bytes = iconv.encode('Name\nŁukasz Wałęsa', 'windows-1250');
+    expect((await parsePeople(bytes, { country: 'PL' }))[0].name).toBe('Łukasz Wałęsa');
+  });
+
+  test.each(['macintosh', 'cp850'])('misdecoded accents from %s are reported', async (encoding) => {
+    const { problems } = await parseFile(iconv.encode('Name\nNiccolò Rossi', encoding));
+    expect(problems).toMatchObject([{ row: 2, key: 'row_misdecoded' }]);
+  });
+
+  test.each(['Cognome, nome;Telefono\nRossi, Mario;3331234567', 'Nominativo\nRossi, Mario'])(
+    'the comma in %j is not the delimiter',
+    async (text) => {
+      expect(await parsePeople(text)).toMatchObject([{ name: 'Mario Rossi' }]);
     },
   );
 

@@ -11,7 +11,6 @@ export const staffImport = {
     message:
       'Excel (.xlsx) or CSV, up to {{rows}} rows and {{megabytes}} MB. You check everything before anybody is added.',
     choose: 'Choose a file',
-    change: 'Change',
     columnsTip:
       'Only a name is needed. E-mail, phone, skills, languages, home town and payroll number come too.',
     headingsTip: 'Headings can be in English, Spanish or Italian, in any order.',

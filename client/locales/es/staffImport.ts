@@ -13,7 +13,6 @@ export const staffImport: typeof en = {
     message:
       'Excel (.xlsx) o CSV, hasta {{rows}} filas y {{megabytes}} MB. Lo revisas todo antes de añadir a nadie.',
     choose: 'Elegir un archivo',
-    change: 'Cambiar',
     columnsTip:
       'Solo hace falta el nombre. También se leen correo, teléfono, habilidades, idiomas, localidad y número de empleado.',
     headingsTip: 'Los encabezados pueden estar en inglés, español o italiano, en cualquier orden.',

@@ -13,7 +13,6 @@ export const staffImport: typeof en = {
     message:
       'Excel (.xlsx) o CSV, fino a {{rows}} righe e {{megabytes}} MB. Controlli tutto prima di aggiungere qualcuno.',
     choose: 'Scegli un file',
-    change: 'Cambia',
     columnsTip:
       'Serve solo il nome. Vengono letti anche e-mail, telefono, competenze, lingue, comune e matricola.',
     headingsTip:

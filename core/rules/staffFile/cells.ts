@@ -57,9 +57,26 @@ export function parsePayrollNumber(cell: string): string {
 export const hasLostDigits = (cell: string): boolean =>
   /^[\d.,]+E\+?\d+$/i.test(digitsRestored(cell));
 
-/** The first number. A slash may stand between two numbers, or within one. */
-export function phoneIn(cell: string, country: string): string | undefined {
-  if (hasLostDigits(cell)) return undefined;
-  const [first = ''] = cell.split(/[,;|/\n]| [-–] | or? /);
-  return convertToE164(digitsRestored(cell), country) ?? convertToE164(first, country);
+const DATE_PATTERN = /^(\d\d?[./-]\d\d?[./-](19|20)\d\d|(19|20)\d\d-\d\d-\d\d)$/;
+
+/** Tried in order, since a slash or a space may also occur inside one number. */
+const PHONE_SEPARATORS = [/[,;|\n]| (?:[-–/eoy]|or|and) /, /\//, /(?<=\d{7}) /];
+
+/** Returns the first phone number in `cell`, in E.164. */
+export function parsePhone(cell: string, country: string): string | undefined {
+  if (hasLostDigits(cell) || DATE_PATTERN.test(cell)) return undefined;
+  let phone = convertToE164(digitsRestored(cell), country);
+  for (const separator of PHONE_SEPARATORS) {
+    phone ??= convertToE164(cell.split(separator)[0] ?? '', country);
+  }
+  return phone;
 }
+
+export const isAffirmative = (cell: string): boolean =>
+  /^([x✓✔√1sy]|s[iìí]|yes|ok|true|vero|verdadero)$/i.test(cell);
+
+export const isNegative = (cell: string): boolean => /^([0n]|no|fals[eo])$/i.test(cell);
+
+/** Matches the symbols that replace accented letters when text is decoded with the wrong code page. */
+export const isMisdecoded = (text: string): boolean =>
+  /[\ufffd‚ƒ„†‡ˆ‰‹›˜™¢£¤¥µ]|\p{Ll}[ŠŽŸ•…–—]|Ã[\u00a1-\u00bf]/u.test(text);

@@ -1,11 +1,15 @@
 import { fold } from '../../search';
 import { hasNameColumn, type StaffField } from './fields';
+import { isLanguageName } from './languages';
 
-/** A title, a date and a few notes may stand above the header. */
-export const HEADER_SEARCH_ROWS = 50;
+export interface Column {
+  heading: string;
+  /** The first non-empty cells. */
+  samples: string[];
+}
 
 const PERSON =
-  '(employee|emp|staff|worker|personnel|dipendente|lavoratore|collaboratore|empleado|trabajador)';
+  '(employee|emp|staff|worker|personnel|dipendente|dip|lavoratore|collaboratore|empleado|trabajador)';
 const NUMBER = '(number|num|no|nr|n|id|code|ref|numero|codice|codigo|cod)';
 const GIVEN = '(names?|nom[ei]|nombres?)';
 const FAMILY = '(surnames?|(last|family) ?names?|cognom[ei]|apellidos?)';
@@ -20,7 +24,7 @@ const HEADINGS: [StaffField, RegExp][] = [
   [
     'phone',
     anywhere(
-      `(tele|cell)?phones?|tel|telf|tlf|tfno|telefon[oi]|mob|mobile|movil|cell?|cell?ulare?|whats ?app|contact ${NUMBER}`,
+      `(tele|cell)?phones?|tel|telf|tlf|tfno|telefon(o|os|i|ico)|mob|mobile|movil|cell?|cell?ulare?|whats ?app|contact ${NUMBER}`,
     ),
   ],
   [
@@ -33,7 +37,7 @@ const HEADINGS: [StaffField, RegExp][] = [
   [
     'skills',
     anywhere(
-      'skills?|skillset|roles?|positions?|job ?titles?|qualifications?|competenz[ae]|abilita|mansion[ei]|qualific(a|he)|ruol[oi]|habilidad(es)?|competencias?|aptitudes|especialidad(es)?|puestos?|cargo|funcion(es)?|rol',
+      'skills?|skillset|roles?|positions?|job ?titles?|^jobs?$|occupation|profess?ione?|qualifications?|competenz[ae]|abilita|mansion[ei]|qualific(a|he)|ruol[oi]|habilidad(es)?|competencias?|aptitudes|especialidad(es)?|puestos?|cargo|funcion(es)?|rol',
     ),
   ],
   [
@@ -61,59 +65,46 @@ const HEADINGS: [StaffField, RegExp][] = [
   ],
 ];
 
-const isEmail = (cell: string): boolean => /\S@\S+\.\S/.test(cell);
-const isPhone = (cell: string): boolean => /^\+?(\d[ ().-]*){9,15}$/.test(cell);
+export const isEmail = (cell: string): boolean => /\S@\S+\.\S/.test(cell);
+export const isPhone = (cell: string): boolean => /^\+?(\d[ ().-]*){9,15}$/.test(cell);
 const isFullName = (cell: string): boolean => /^[\p{L}'’.-]+( [\p{L}'’.-]+){1,4}$/u.test(cell);
 
-function fieldOf(heading: string): StaffField | undefined {
-  if (heading.length > 80 || isEmail(heading)) return undefined;
+const isMajority = (cells: string[], predicate: (cell: string) => boolean): boolean =>
+  cells.filter(predicate).length > cells.length / 2;
+
+/** Under a heading other than "Contact" or "Number", long numbers are usually tax or bank numbers. */
+const isPhoneColumn = ({ heading, samples }: Column): boolean =>
+  /^$|^(number|numero)$|conta[ct]t|recapit/.test(fold(heading)) && isMajority(samples, isPhone);
+
+export function getHeadingField(heading: string): StaffField | undefined {
+  if (heading === '' || heading.length > 80 || isEmail(heading)) return undefined;
   const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/\(.*?\)/g, ''))
     .replace(/[^a-z]+/g, ' ')
     .trim();
   return HEADINGS.find(([, pattern]) => pattern.test(words))?.[0];
 }
 
-/** The index of the row that names the most fields, or -1 if none names any. */
-export function namedHeaderIndex(rows: readonly string[][]): number {
-  const scores = rows
-    .slice(0, HEADER_SEARCH_ROWS)
-    .map((row) => (row.some(isEmail) ? 0 : new Set(row.map(fieldOf).filter(Boolean)).size));
-  const best = Math.max(1, ...scores);
-  // A title such as "Staff" names one field too, and stands above the header.
-  return best === 1 ? scores.lastIndexOf(best) : scores.indexOf(best);
-}
+/** Suggests each column's field from its heading, or else from the format of its first cells. */
+export function suggestFields(columns: readonly Column[]): StaffField[] {
+  const headingFields = columns.map(({ heading }) =>
+    isLanguageName(heading) ? 'languages' : getHeadingField(heading),
+  );
+  const fields = headingFields.map((field = 'ignore') => field);
 
-/** As `namedHeaderIndex`, but headings in another language count too. -1 if people start at once. */
-export function headerIndex(rows: readonly string[][]): number {
-  const named = namedHeaderIndex(rows);
-  if (named >= 0) return named;
-  const first = rows.findIndex((row) => row.filter(Boolean).length > 1);
-  return rows[first]?.some((cell) => isEmail(cell) || isPhone(cell)) ? -1 : first;
-}
-
-/** What each column holds, by its heading or else by the look of its first cells. */
-export function suggestFields(
-  columns: readonly { heading: string; samples: string[] }[],
-): StaffField[] {
-  const named = columns.map(({ heading }) => fieldOf(heading));
   // "Nome" beside "Cognome" is a first name.
-  const nameIsFirst = named.includes('lastName') && !named.includes('firstName');
-  const fields = named.map((field = 'ignore') => field);
-  if (nameIsFirst && named.includes('name')) {
-    const bare = columns.findIndex(({ heading }) => exactly(GIVEN).test(fold(heading)));
-    fields[bare >= 0 ? bare : named.indexOf('name')] = 'firstName';
+  if (fields.includes('name') && fields.includes('lastName') && !fields.includes('firstName')) {
+    const index = columns.findIndex(({ heading }) => exactly(GIVEN).test(fold(heading)));
+    fields[index >= 0 ? index : fields.indexOf('name')] = 'firstName';
   }
 
-  const guess = (field: StaffField, fits: (cell: string) => boolean): void => {
-    const index = columns.findIndex(
-      ({ heading, samples }, at) =>
-        // Under a heading, long numbers are more often tax or bank numbers than phones.
-        !named[at] && (field !== 'phone' || !heading) && samples.length > 0 && samples.every(fits),
+  function inferField(field: StaffField, isMatch: (column: Column) => boolean): void {
+    const columnIndex = columns.findIndex(
+      (column, index) => !headingFields[index] && isMatch(column),
     );
-    if (index >= 0) fields[index] = field;
-  };
-  if (!fields.includes('email')) guess('email', isEmail);
-  if (!fields.includes('phone')) guess('phone', isPhone);
-  if (!hasNameColumn(fields)) guess('name', isFullName);
+    if (columnIndex >= 0) fields[columnIndex] = field;
+  }
+  if (!fields.includes('email')) inferField('email', ({ samples }) => isMajority(samples, isEmail));
+  if (!fields.includes('phone')) inferField('phone', isPhoneColumn);
+  if (!hasNameColumn(fields)) inferField('name', ({ samples }) => isMajority(samples, isFullName));
   return fields;
 }

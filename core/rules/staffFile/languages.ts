@@ -37,17 +37,32 @@ function codeOfAbbreviation(word: string): string | undefined {
   return codes.length === 1 ? codes[0] : undefined;
 }
 
-/** The languages in words such as "inglese B2", "fluent French and German" or "IT EN". */
-export function languagesIn(text: string): string[] {
-  const whole = CODE_BY_NAME.get(fold(text));
-  if (whole) return [whole];
-  const words =
-    fold(text)
-      .match(/\p{L}{2,}/gu)
-      ?.filter((word) => word !== 'and') ?? [];
+/** Proficiency levels and conjunctions. A CEFR level such as "B2" has too few letters to be a word. */
+const QUALIFIER_PATTERN = new RegExp(
+  `^(${[
+    'and|level|native|mother|tongue|fluent|advanced|intermediate|conversational|basic|beginner|good',
+    'livello|madrelingua|madre|lingua|fluente|avanzato|ottimo|buono|discreto|scolastico|base',
+    'nivel|nativ[oa]|lengua|materna|fluido|avanzado|intermedio|alto|medio|bajo|basico',
+  ].join('|')})$`,
+);
+
+const listWords = (text: string): string[] =>
+  (fold(text).match(/[\p{L}\p{M}]{2,}/gu) ?? []).filter((word) => !QUALIFIER_PATTERN.test(word));
+
+export const isLanguageName = (text: string): boolean => CODE_BY_NAME.has(fold(text));
+
+/** True for "B2" and "madrelingua", which a separator may have split from their language. */
+export const isLanguageLevel = (text: string): boolean =>
+  /[a-z]/i.test(text) && listWords(text).length === 0;
+
+/** Returns the ISO 639-1 codes in text such as "inglese B2", "fluent French and German" or "IT EN". */
+export function parseLanguages(text: string): string[] {
+  const code = CODE_BY_NAME.get(fold(text));
+  if (code) return [code];
+  const words = listWords(text);
   const named = words.flatMap((word) => CODE_BY_NAME.get(word) ?? []);
   if (named.length > 0) return named;
   const abbreviated = words.flatMap((word) => codeOfAbbreviation(word) ?? []);
-  // Among other words, "de" or "en" is no language.
+  // Beside other words, "de" and "en" are prepositions.
   return abbreviated.length === words.length ? abbreviated : [];
 }

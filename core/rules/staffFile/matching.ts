@@ -22,12 +22,13 @@ export type Match =
   /** The e-mail address or payroll number is that of a member with quite another name. */
   | { kind: 'clash'; name: string };
 
-interface Entry extends Identity {
+interface Entry {
+  identity: Identity;
   person: { member?: KnownMember; row?: number };
 }
 
-/** Keeps a file of thousands of namesakes quick. Any shared detail still finds a person. */
-const MOST_COMPARED = 100;
+/** Bounds the comparisons between equal names. A person is still found by their other keys. */
+const MAX_ENTRIES_PER_KEY = 100;
 
 const normalizeIdentity = ({ name, email, phone, payrollNumber }: Identity): Identity => ({
   name: (fold(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).sort().join(' '),
@@ -37,8 +38,8 @@ const normalizeIdentity = ({ name, email, phone, payrollNumber }: Identity): Ide
   payrollNumber: payrollNumber.toLowerCase().replace(/^0+(?=\d)|[ .,](?=\d{3}\b)|[.,]00?$/g, ''),
 });
 
-/** From the surest sign of a person to the weakest. A family may share a phone. */
-const keysOf = ({ name, email, phone, payrollNumber }: Identity): string[] =>
+/** In descending order of reliability. The phone key includes the name, as relatives share phones. */
+const getIndexKeys = ({ name, email, phone, payrollNumber }: Identity): string[] =>
   [
     payrollNumber && `#${payrollNumber}`,
     email && `@${email}`,
@@ -46,69 +47,79 @@ const keysOf = ({ name, email, phone, payrollNumber }: Identity): string[] =>
     ` ${name}`,
   ].filter(Boolean);
 
+const isEqual = (a: string, b: string): boolean => a !== '' && a === b;
+const isDifferent = (a: string, b: string): boolean => a !== '' && b !== '' && a !== b;
+
 /** `a` and `b` are normalized identities that share at least one index key. */
 function isSamePerson(a: Identity, b: Identity): boolean {
-  const hasEqual = (key: keyof Identity): boolean => a[key] !== '' && a[key] === b[key];
-  const hasDifferent = (key: keyof Identity): boolean =>
-    a[key] !== '' && b[key] !== '' && a[key] !== b[key];
-  if (hasDifferent('payrollNumber'))
-    return hasEqual('name') && (hasEqual('email') || hasEqual('phone'));
-  return (
-    hasEqual('payrollNumber') ||
-    hasEqual('email') ||
-    hasEqual('phone') ||
-    !(hasDifferent('email') || hasDifferent('phone'))
-  );
+  const sharesContact = isEqual(a.email, b.email) || isEqual(a.phone, b.phone);
+  if (isDifferent(a.payrollNumber, b.payrollNumber))
+    return sharesContact && isEqual(a.name, b.name);
+  if (sharesContact || isEqual(a.payrollNumber, b.payrollNumber)) return true;
+  return !isDifferent(a.email, b.email) && !isDifferent(a.phone, b.phone);
 }
 
-const shareAName = (a: Identity, b: Identity): boolean =>
+const sharesNameWord = (a: Identity, b: Identity): boolean =>
   a.name.split(' ').some((word) => b.name.split(' ').includes(word));
 
-const filledIn = (known: Identity, more: Identity): Identity => ({
-  name: known.name,
-  email: known.email || more.email,
-  phone: known.phone || more.phone,
-  payrollNumber: known.payrollNumber || more.payrollNumber,
-});
+function fillEmptyFields(target: Identity, source: Identity): void {
+  target.email ||= source.email;
+  target.phone ||= source.phone;
+  target.payrollNumber ||= source.payrollNumber;
+}
 
-/** Is told of every member first, and then says for each row of one file whether its person is known. */
+/** Matches the rows of one file. Call `addMember` for every member before the first `matchRow`. */
 export interface Matcher {
-  know(member: KnownMember): void;
-  match(row: Identity & { row: number }): Match;
+  addMember(member: KnownMember): void;
+  matchRow(row: Identity & { row: number }): Match;
 }
 
 export function createMatcher(): Matcher {
-  const index = new Map<string, Entry[]>();
-  function remember(entry: Entry): void {
-    for (const key of keysOf(entry)) {
-      const entries = index.get(key) ?? [];
-      if (entries.length < MOST_COMPARED && !entries.includes(entry)) entries.push(entry);
-      index.set(key, entries);
+  const entriesByKey = new Map<string, Entry[]>();
+
+  function addEntry(entry: Entry): void {
+    for (const key of getIndexKeys(entry.identity)) {
+      const entries = entriesByKey.get(key) ?? [];
+      if (entries.length < MAX_ENTRIES_PER_KEY && !entries.includes(entry)) entries.push(entry);
+      entriesByKey.set(key, entries);
     }
   }
 
-  function know(member: KnownMember): void {
-    const person = { member };
-    remember({ ...normalizeIdentity(member), person });
-    if (member.importedAs) remember({ ...normalizeIdentity(member.importedAs), person });
+  function findPerson(identity: Identity): Entry['person'] | undefined {
+    for (const key of getIndexKeys(identity)) {
+      const match = entriesByKey.get(key)?.find((entry) => isSamePerson(entry.identity, identity));
+      if (match) return match.person;
+    }
+    return undefined;
   }
 
-  function match({ row, ...written }: Identity & { row: number }): Match {
-    const identity = normalizeIdentity(written);
-    const entries = keysOf(identity).flatMap((key) => index.get(key) ?? []);
-    const { person } = entries.find((known) => isSamePerson(known, identity)) ?? {};
+  function addMember(member: KnownMember): void {
+    const person = { member };
+    addEntry({ identity: normalizeIdentity(member), person });
+    if (member.importedAs) addEntry({ identity: normalizeIdentity(member.importedAs), person });
+  }
+
+  function matchRow(staffRow: Identity & { row: number }): Match {
+    const identity = normalizeIdentity(staffRow);
+    const person = findPerson(identity);
     if (person?.row !== undefined) return { kind: 'repeat', row: person.row };
     if (!person?.member) {
-      remember({ ...identity, person: { row } });
+      addEntry({ identity, person: { row: staffRow.row } });
       return { kind: 'person' };
     }
-    const theirs = entries.filter((known) => known.person === person);
-    if (!theirs.some((known) => shareAName(known, identity)))
+    const memberEntries = getIndexKeys(identity).flatMap(
+      (key) => entriesByKey.get(key)?.filter((entry) => entry.person === person) ?? [],
+    );
+    if (!memberEntries.some((entry) => sharesNameWord(entry.identity, identity))) {
       return { kind: 'clash', name: person.member.name };
-    person.row = row;
-    for (const known of theirs) remember(Object.assign(known, filledIn(known, identity)));
+    }
+    person.row = staffRow.row;
+    for (const entry of new Set(memberEntries)) {
+      fillEmptyFields(entry.identity, identity);
+      addEntry(entry);
+    }
     return { kind: 'person', memberId: person.member.id };
   }
 
-  return { know, match };
+  return { addMember, matchRow };
 }

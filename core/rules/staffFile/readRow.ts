@@ -4,14 +4,17 @@ import { PROFILE_LIMITS } from '../profile';
 import {
   emailIn,
   hasLostDigits,
+  isAffirmative,
   isBlank,
+  isMisdecoded,
+  isNegative,
   itemsIn,
   nameIn,
   parsePayrollNumber,
-  phoneIn,
+  parsePhone,
 } from './cells';
 import type { StaffField } from './fields';
-import { languagesIn } from './languages';
+import { isLanguageLevel, parseLanguages } from './languages';
 import type { Identity } from './matching';
 
 export interface StaffRow extends Identity {
@@ -30,6 +33,12 @@ export interface RowProblem {
   skipped: boolean;
 }
 
+export interface MappedColumn {
+  field: StaffField;
+  /** The skill or language that a column of ticks is for, such as "Bartender". */
+  tickValue?: string;
+}
+
 type Cells = (field: StaffField) => string[];
 type ReportProblem = (key: ProblemKey, value: string) => void;
 
@@ -42,12 +51,29 @@ function readName(cells: Cells): string {
   return apart ? oneLine([...first, ...last].join(' ')) : nameIn(oneLine(whole));
 }
 
-function whyNotAPerson(name: string, alone: boolean, reachable: boolean): ProblemKey | undefined {
+const TOTAL_PATTERN = /^((grand |sub)?total[ei]?s?|tot\.)(?!\p{L})/iu;
+
+/** Returns the reason that a row is not a person. `isOnlyCell`: the name is the row's only value. */
+function getNameProblem(
+  name: string,
+  getCells: Cells,
+  isOnlyCell: boolean,
+): ProblemKey | undefined {
   if (!name) return 'row_without_name';
-  const isTotal = !reachable && /^(grand |sub)?total[ei]?s?\b/i.test(name);
-  const isNote = alone && (/[:#*\d]/.test(name) || name.split(' ').length > 6);
-  const unfit = !/\p{L}/u.test(name) || /\w@\w/.test(name) || name.length > PROFILE_LIMITS.name;
-  return isTotal || isNote || unfit ? 'row_not_a_name' : undefined;
+  const hasEmail = getCells('email').some((cell) => cell.includes('@'));
+  const isTotal =
+    !hasEmail && [name, ...getCells('lastName')].some((cell) => TOTAL_PATTERN.test(cell));
+  const isNote = isOnlyCell && (/[:#*\d]/.test(name) || name.split(' ').length > 6);
+  const isInvalid = !/\p{L}/u.test(name) || /\w@\w/.test(name) || name.length > PROFILE_LIMITS.name;
+  return isTotal || isNote || isInvalid ? 'row_not_a_name' : undefined;
+}
+
+/** Replaces a tick or a language level with the column's `tickValue`. */
+function resolveCell(cell: string, { field, tickValue }: MappedColumn): string {
+  if (!tickValue) return cell;
+  if (isBlank(cell) || isNegative(cell)) return '';
+  const isTicked = isAffirmative(cell) || (field === 'languages' && isLanguageLevel(cell));
+  return isTicked ? tickValue : cell;
 }
 
 /** The first of the cells that can be read. */
@@ -77,9 +103,9 @@ function readDetails(
     if (excess.length > 0) reportProblem('row_value_too_long', excess.join(', '));
     return values.slice(0, maxCount);
   }
-  function parseLanguages(item: string): string[] {
-    const codes = languagesIn(item);
-    if (codes.length === 0) reportProblem('row_unknown_language', item);
+  function readLanguages(item: string): string[] {
+    const codes = parseLanguages(item);
+    if (codes.length === 0 && !isLanguageLevel(item)) reportProblem('row_unknown_language', item);
     return codes;
   }
 
@@ -90,42 +116,49 @@ function readDetails(
     email: firstOf(getCells('email'), emailIn, (cell) => reportProblem('row_bad_email', cell)),
     phone: firstOf(
       getCells('phone'),
-      (cell) => phoneIn(cell, country),
+      (cell) => parsePhone(cell, country),
       (cell) => reportProblem(hasLostDigits(cell) ? 'row_rounded_phone' : 'row_bad_phone', cell),
     ),
     skills: limitCount(skills, PROFILE_LIMITS.skills),
-    languages: unique(languages.flatMap(parseLanguages)),
+    languages: unique(languages.flatMap(readLanguages)),
     town: oneLine(getCells('town')[0] ?? ''),
     payrollNumber: parsePayrollNumber(oneLine(payrollNumber)),
   };
 }
 
-/** The person in a row, if it holds one, and whatever is wrong with it. */
+export const createRowProblem = (
+  row: number,
+  key: ProblemKey,
+  value: string,
+  skipped: boolean,
+): RowProblem => ({
+  row,
+  key,
+  facts: { value: oneLine(value).replace(/(?<=^.{60}).+/u, '…') },
+  skipped,
+});
+
+/** Parses one row. `person` is undefined if the row is skipped. */
 export function readRow(
   row: number,
   values: readonly string[],
-  fields: readonly StaffField[],
+  columns: readonly MappedColumn[],
   country: string,
 ): { person?: StaffRow; problems: RowProblem[] } {
-  const cells: Cells = (field) =>
-    values.filter((value, at) => fields[at] === field && !isBlank(value));
-  const problemOf = (key: ProblemKey, value: string, skipped: boolean): RowProblem => ({
-    row,
-    key,
-    facts: { value: oneLine(value).replace(/(?<=^.{60}).+/u, '…') },
-    skipped,
-  });
+  const cells = columns.map((column, index) => resolveCell(values[index] ?? '', column));
+  const getCells: Cells = (field) =>
+    cells.filter((cell, index) => columns[index]?.field === field && !isBlank(cell));
 
-  const name = readName(cells);
-  const alone = fields.length > 1 && values.filter(Boolean).length === 1;
-  const shifted = values.slice(fields.length).some(Boolean);
-  const reachable = cells('email').some((cell) => cell.includes('@'));
-  const cause = shifted ? 'row_too_wide' : whyNotAPerson(name, alone, reachable);
-  if (cause) return { problems: [problemOf(cause, name, true)] };
+  const name = readName(getCells);
+  const isOnlyCell = columns.length > 1 && values.filter(Boolean).length === 1;
+  const isTooWide = values.slice(columns.length).some(Boolean);
+  const cause = isTooWide ? 'row_too_wide' : getNameProblem(name, getCells, isOnlyCell);
+  if (cause) return { problems: [createRowProblem(row, cause, name, true)] };
 
   const problems: RowProblem[] = [];
-  const details = readDetails(cells, country, (key, value) => {
-    problems.push(problemOf(key, value, false));
-  });
-  return { person: { row, name, ...details }, problems };
+  const reportProblem: ReportProblem = (key, value) => {
+    problems.push(createRowProblem(row, key, value, false));
+  };
+  if (isMisdecoded(name)) reportProblem('row_misdecoded', name);
+  return { person: { row, name, ...readDetails(getCells, country, reportProblem) }, problems };
 }

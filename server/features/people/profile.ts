@@ -101,6 +101,5 @@ export async function addWorker(
     .returning(['id', 'name'])
     .executeTakeFirstOrThrow();
   await saveDetails(scope, worker.id, details);
-  await scope.announce('membersChanged', { memberIds: [worker.id] });
   return worker;
 }

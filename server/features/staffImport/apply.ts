@@ -43,15 +43,14 @@ async function addPeople(
   { db, member, now }: ImportScope,
   people: PlannedRow[],
   start: StartingProfile,
-): Promise<string[]> {
+): Promise<void> {
   const columns = sql`name, email, phone, payroll_number, skills, languages,
     home_area, home_lat, home_lng, imported_as`;
-  const { rows } = await sql<{ id: string }>`
+  await sql`
     insert into members (${columns}, role, language, availability, max_travel_km, created_at)
     select ${columns}, 'worker', ${member.language}, ${availabilityOf(start)}, ${start.maxTravelKm},
       ${toIso(now)}
-    from ${listed(people)} returning id`.execute(db);
-  return rows.map(({ id }) => id);
+    from ${listed(people)}`.execute(db);
 }
 
 /** What a member or a manager has entered is never overwritten. */
@@ -100,21 +99,17 @@ export async function applyImport(
     skills: unique(person.skills.flatMap((name) => spellings.get(name) ?? [])),
   }));
 
-  const known = people.filter(({ memberId }) => memberId);
-  const memberIds: string[] = [];
-  await inSlices(known, (slice) => fillBlanks(scope, slice, start));
-  await inSlices(
-    people.filter(({ memberId }) => !memberId),
-    async (slice) => memberIds.push(...(await addPeople(scope, slice, start))),
-  );
+  const existingPeople = people.filter(({ memberId }) => memberId);
+  const newPeople = people.filter(({ memberId }) => !memberId);
+  await inSlices(existingPeople, (slice) => fillBlanks(scope, slice, start));
+  await inSlices(newPeople, (slice) => addPeople(scope, slice, start));
 
   const counts = {
-    added: memberIds.length,
-    inTeam: known.length,
+    added: newPeople.length,
+    inTeam: existingPeople.length,
     skipped: plan.problems.filter(({ skipped }) => skipped).length,
   };
   await recordAudit(scope, [{ action: 'staff_imported', facts: counts }]);
-  if (memberIds.length > 0) await scope.announce('membersChanged', { memberIds });
   scope.touch({ everyone: true });
   return counts;
 }

@@ -27,7 +27,7 @@ const bareTown = (text: string): string =>
     .replace(/[ -]+([A-Z]{2})$/, ' ($1)')
     .replace(/^[ ,-]+/, '');
 
-/** Sets the file's rows against the team and the map. */
+/** Matches the file's rows to existing members, and resolves their towns. */
 export async function planImport(
   { db, agency }: AgencyScope,
   file: StaffFile,
@@ -42,7 +42,7 @@ export async function planImport(
     .$castTo<KnownMember>()
     .execute();
   const matcher = createMatcher();
-  await inSlices(members, (slice) => slice.forEach(matcher.know));
+  await inSlices(members, (slice) => slice.forEach(matcher.addMember));
 
   const homes = new Map<string, Home | undefined>();
   for (const town of unique(file.people.map((person) => person.town)).filter(Boolean)) {
@@ -50,9 +50,9 @@ export async function planImport(
   }
 
   const plan: ImportPlan = { people: [], problems: [...file.problems] };
-  const place = (person: StaffRow): void => {
+  const planRow = (person: StaffRow): void => {
     const { row, town } = person;
-    const match = matcher.match(person);
+    const match = matcher.matchRow(person);
     if (match.kind === 'repeat') {
       plan.problems.push({ row, key: 'row_repeated', facts: { row: match.row }, skipped: true });
     } else if (match.kind === 'clash') {
@@ -70,7 +70,7 @@ export async function planImport(
       }
     }
   };
-  await inSlices(file.people, (slice) => slice.forEach(place));
+  await inSlices(file.people, (slice) => slice.forEach(planRow));
   plan.problems.sort((a, b) => a.row - b.row);
   return plan;
 }

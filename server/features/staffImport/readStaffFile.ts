@@ -1,7 +1,8 @@
 import { invalidField, Refusal } from '@salver/core/api/refusal';
 import type { Reading } from '@salver/core/api/routes/staffImport';
-import { namedHeaderIndex } from '@salver/core/rules/staffFile/headings';
+import { scoreSheet } from '@salver/core/rules/staffFile/header';
 import { readSheet, type StaffSheet } from '@salver/core/rules/staffFile/readSheet';
+import { decodeText } from './decodeText';
 import { parseCsv } from './textFile';
 import { parseWorkbook } from './workbookFile';
 
@@ -20,24 +21,32 @@ const ZIP = '504b0304';
 /** An .xls file, or a workbook with a password. */
 const COMPOUND_FILE = 'd0cf11e0';
 
+/** Returns the index of the sheet with the best header that has rows under it. */
+function suggestSheet(sheets: { cells: string[][] }[]): number {
+  const scores = sheets.map(({ cells }) => {
+    const rows = cells.filter((row) => row.some(Boolean));
+    return rows.length === 0 ? -1 : scoreSheet(rows.slice(0, -1));
+  });
+  return scores.indexOf(Math.max(...scores));
+}
+
 export async function readStaffFile({
   bytes,
   country,
   columns,
   encoding,
-  sheet: chosen,
+  sheet: selectedSheet,
 }: StaffUpload): Promise<StaffFile> {
   if (bytes.length === 0) throw new Refusal('empty_file');
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === COMPOUND_FILE) throw new Refusal('old_or_locked_workbook');
   if (signature !== ZIP) {
-    return { sheets: [], sheet: 0, ...readSheet(parseCsv(bytes, encoding), country, columns) };
+    const cells = parseCsv(decodeText(bytes, country, encoding));
+    return { sheets: [], sheet: 0, ...readSheet(cells, country, columns) };
   }
 
   const sheets = await parseWorkbook(bytes);
-  // The list may follow a cover sheet, so the sheet with the best header is suggested.
-  const headers = sheets.map(({ cells }) => cells[namedHeaderIndex(cells)] ?? []);
-  const sheet = chosen ?? Math.max(0, namedHeaderIndex(headers));
+  const sheet = selectedSheet ?? suggestSheet(sheets);
   const { cells } = sheets[sheet] ?? {};
   if (!cells) throw invalidField('sheet', 'bad_value');
   return { sheets: sheets.map(({ name }) => name), sheet, ...readSheet(cells, country, columns) };

@@ -29,6 +29,8 @@ export const problems = {
   no_name_column: 'No column is marked as the name. Choose the one that holds it.',
   row_without_name: 'There is no name, so the row is left out.',
   row_not_a_name: '“{{value}}” does not look like a name, so the row is left out.',
+  row_misdecoded:
+    'The accents in “{{value}}” look wrong. Go back to Columns and say where the file was saved.',
   row_too_wide:
     'The row has more cells than the header, so it is left out. A list in one cell needs quotation marks.',
   row_repeated: 'Row {{row}} has the same name, e-mail or payroll number, so this one is left out.',

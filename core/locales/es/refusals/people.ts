@@ -33,6 +33,8 @@ export const problems: typeof en.problems = {
   no_name_column: 'Ninguna columna está marcada como nombre. Elige la que lo contiene.',
   row_without_name: 'Falta el nombre, así que se omite la fila.',
   row_not_a_name: '«{{value}}» no parece un nombre, así que se omite la fila.',
+  row_misdecoded:
+    'Los acentos de «{{value}}» parecen incorrectos. Vuelve a Columnas e indica dónde se guardó el archivo.',
   row_too_wide:
     'La fila tiene más celdas que el encabezado, así que se omite. Una lista en una celda necesita comillas.',
   row_repeated:

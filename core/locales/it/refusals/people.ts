@@ -34,6 +34,8 @@ export const problems: typeof en.problems = {
   no_name_column: 'Nessuna colonna è indicata come nome. Scegli quella che lo contiene.',
   row_without_name: 'Manca il nome, quindi la riga viene saltata.',
   row_not_a_name: '«{{value}}» non sembra un nome, quindi la riga viene saltata.',
+  row_misdecoded:
+    'Gli accenti di «{{value}}» sembrano sbagliati. Torna a Colonne e indica dove è stato salvato il file.',
   row_too_wide:
     'La riga ha più celle dell’intestazione, quindi viene saltata. Un elenco in una cella va tra virgolette.',
   row_repeated:
