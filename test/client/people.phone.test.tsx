@@ -171,3 +171,13 @@ test('the data export opens the share sheet', async () => {
     expect(shareAsync).toHaveBeenCalledWith('file:///cache/Personal data.xlsx', expect.anything()),
   );
 });
+
+test('the message export opens the share sheet', async () => {
+  const messages = [{ conversationName: 'Gala', sentAt: '2027-05-03T08:00:00Z' }];
+  const page = { messages, keys: [], hasMore: false };
+  await renderApp('MyData', { role: 'worker', replies: { 'GET /me/messages': page } });
+  await press('Download my messages');
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/My messages.txt', expect.anything()),
+  );
+});

@@ -1,4 +1,3 @@
-import { getRandomValues } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useNewMessageToast } from '@/components/chat/useNewMessageToast';
 import { useAccount } from '@/contexts/AccountContext';
@@ -8,12 +7,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useObservable } from '@/hooks/useObservable';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import type { Chats } from '@/services/chat/startChats';
+import { getRandomBytes } from '@/services/getRandomBytes';
 import { isFirstScreenMounted } from '../navigation/lazyScreen';
 
 const IMPORT_RETRY_DELAY_MS = 5000;
-
-// expo-crypto's own getRandomBytes falls back to Math.random in development.
-const getRandomBytes = (length: number): Uint8Array => getRandomValues(new Uint8Array(length));
 
 /** Imports the chat service lazily, which keeps the crypto libraries out of the first load. */
 function useChats(): Chats | undefined {

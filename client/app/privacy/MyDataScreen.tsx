@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { LocationConsentCard, NotificationConsentCard } from '@/components/privacy/ConsentCards';
 import { OwnDeletionCard } from '@/components/privacy/OwnDeletionCard';
+import { useMessageExport } from '@/components/privacy/useMessageExport';
 import { Button, Card, ReadView, Screen, Section, Text, useAction } from '@/components/ui';
 import { useMembership } from '@/contexts/MembershipContext';
 import { useLocationConsent } from '@/hooks/useLocationConsent';
@@ -74,6 +75,7 @@ function ExportSection(): ReactNode {
   const download = useAction(async () =>
     saveFile(await send('GET /me/data-export', {}, { quiet: true })),
   );
+  const downloadMessages = useMessageExport();
   return (
     <Section title={t('privacy.export.title')}>
       <Card>
@@ -84,6 +86,16 @@ function ExportSection(): ReactNode {
           variant="tinted"
           busy={download.busy}
           onPress={download.run}
+        />
+      </Card>
+      <Card>
+        <Text tone="soft">{t('privacy.export.messagesHint')}</Text>
+        <Button
+          label={t('privacy.export.downloadMessages')}
+          icon="message-circle"
+          variant="tinted"
+          busy={downloadMessages.busy}
+          onPress={downloadMessages.run}
         />
       </Card>
     </Section>

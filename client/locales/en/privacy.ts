@@ -26,6 +26,14 @@ export const privacy = {
     message:
       'One Excel file with everything that {{agency}} holds about you: profile, shifts, hours, positions, pay, notifications and sign-ins.',
     download: 'Download my data',
+    messagesHint:
+      'Chats are end-to-end encrypted, so this device makes a separate text file of the messages you have sent. Download it before you leave the agency: group messages cannot be read afterwards.',
+    downloadMessages: 'Download my messages',
+    messagesFileName: 'My messages',
+    noMessages: 'You have not sent any messages.',
+    unreadableMessage: '[This device has no key for this message]',
+    unreadable_one: '{{count}} message could not be read on this device.',
+    unreadable_other: '{{count}} messages could not be read on this device.',
     downloadMember: 'Download their records',
     downloadMemberHint: 'Profile, shifts, hours and pay, in Excel',
   },

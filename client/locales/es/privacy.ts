@@ -28,6 +28,14 @@ export const privacy: typeof en = {
     message:
       'Un archivo de Excel con todo lo que {{agency}} guarda sobre ti: perfil, turnos, horas, posiciones, pagos, notificaciones y accesos.',
     download: 'Descargar mis datos',
+    messagesHint:
+      'Los chats están cifrados de extremo a extremo, así que este dispositivo crea un archivo de texto aparte con los mensajes que has enviado. Descárgalo antes de dejar la agencia: después no se podrán leer los de los grupos.',
+    downloadMessages: 'Descargar mis mensajes',
+    messagesFileName: 'Mis mensajes',
+    noMessages: 'No has enviado ningún mensaje.',
+    unreadableMessage: '[Este dispositivo no tiene la clave de este mensaje]',
+    unreadable_one: 'No se pudo leer {{count}} mensaje en este dispositivo.',
+    unreadable_other: 'No se pudieron leer {{count}} mensajes en este dispositivo.',
     downloadMember: 'Descargar sus registros',
     downloadMemberHint: 'Perfil, turnos, horas y pagos, en Excel',
   },

@@ -28,6 +28,14 @@ export const privacy: typeof en = {
     message:
       'Un file Excel con tutto ciò che {{agency}} conserva su di te: profilo, turni, ore, posizioni, paghe, notifiche e accessi.',
     download: 'Scarica i miei dati',
+    messagesHint:
+      'Le chat sono crittografate end-to-end, quindi questo dispositivo crea un file di testo a parte con i messaggi che hai inviato. Scaricalo prima di lasciare l’agenzia: dopo, quelli dei gruppi non saranno più leggibili.',
+    downloadMessages: 'Scarica i miei messaggi',
+    messagesFileName: 'I miei messaggi',
+    noMessages: 'Non hai inviato nessun messaggio.',
+    unreadableMessage: '[Questo dispositivo non ha la chiave di questo messaggio]',
+    unreadable_one: '{{count}} messaggio non è leggibile su questo dispositivo.',
+    unreadable_other: '{{count}} messaggi non sono leggibili su questo dispositivo.',
     downloadMember: 'Scarica i suoi dati',
     downloadMemberHint: 'Profilo, turni, ore e paghe, in Excel',
   },

@@ -1,9 +1,9 @@
 import type { RecipientKey, StoredMessage, WrappedKey } from '@salver/core/api/routes/chatSchemas';
 import { unique } from '@salver/core/collections';
-import { deriveWrappingKey, unwrapKey, wrapKey } from '@salver/core/crypto/keys';
+import { deriveWrappingKey, unwrapKey, wrapKey, type KeyPair } from '@salver/core/crypto/keys';
 import { decryptMessage, type MessageContent } from '@salver/core/crypto/messages';
+import type { Observable } from '../observable';
 import type { ChatScope } from './ChatScope';
-import type { Identity } from './identity';
 import { runInTimeSlice } from './scheduling';
 
 /** `keyMissing`: this device has no key for the message. `invalid`: authentication failed. */
@@ -33,7 +33,10 @@ export interface Keyring {
 
 export const omitContent = ({ content, ...stored }: ChatMessage): StoredMessage => stored;
 
-export function createKeyring({ member, getRandomBytes }: ChatScope, identity: Identity): Keyring {
+export function createKeyring(
+  { member, getRandomBytes }: Pick<ChatScope, 'member' | 'getRandomBytes'>,
+  identity: Observable<KeyPair | null | undefined>,
+): Keyring {
   const wrappedKeys = new Map<string, WrappedKey>();
   const unwrappedKeys = new WeakMap<WrappedKey, ConversationKey>();
   const wrappingKeys = new Map<string, Uint8Array | null>();

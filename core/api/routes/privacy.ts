@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { DELETION_EFFECTS } from '../../rules/deletion';
 import { done, download } from '../fields';
 import type { RouteGroup } from '../route';
+import { MAX_COUNTER, storedMessage, wrappedKey } from './chatSchemas';
 import { consentChoices, memberParams } from './people';
 
 const deletionRequest = z.object({
@@ -37,6 +38,16 @@ export const privacyRoutes = {
     access: 'ownRecords',
     response: download,
     perMinute: 60,
+  },
+  'GET /me/messages': {
+    summary: 'A page of the messages that I have sent, oldest first, for my device to decrypt',
+    access: 'ownRecords',
+    query: z.object({ offset: z.coerce.number<number>().int().min(0).max(MAX_COUNTER).default(0) }),
+    response: z.object({
+      messages: z.array(storedMessage.extend({ conversationName: z.string() })),
+      keys: z.array(wrappedKey),
+      hasMore: z.boolean(),
+    }),
   },
   'GET /me/deletion-request': {
     summary: 'My pending deletion request, and the effect that a new one would have',

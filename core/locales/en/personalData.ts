@@ -103,7 +103,7 @@ export const personalData = {
     read: 'Read',
     conversation: 'Chat',
     keyCount: 'Encrypted keys held',
-    cipherText: 'Encrypted text (readable only in the app)',
+    cipherText: 'Encrypted text (to read it, use Download my messages)',
     provider: 'Provider',
     subject: 'Identifier at the provider',
     device: 'Device',

@@ -105,7 +105,7 @@ export const personalData: typeof en = {
     read: 'Leída',
     conversation: 'Chat',
     keyCount: 'Claves cifradas guardadas',
-    cipherText: 'Texto cifrado (solo legible en la app)',
+    cipherText: 'Texto cifrado (para leerlo, usa Descargar mis mensajes)',
     provider: 'Proveedor',
     subject: 'Identificador en el proveedor',
     device: 'Dispositivo',

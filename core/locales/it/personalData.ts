@@ -105,7 +105,7 @@ export const personalData: typeof en = {
     read: 'Letta',
     conversation: 'Chat',
     keyCount: 'Chiavi cifrate conservate',
-    cipherText: 'Testo cifrato (leggibile solo nell’app)',
+    cipherText: 'Testo cifrato (per leggerlo, usa Scarica i miei messaggi)',
     provider: 'Provider',
     subject: 'Identificativo presso il provider',
     device: 'Dispositivo',

@@ -10,12 +10,14 @@ import {
   resolveDeletionEffect,
 } from './deletionRequests';
 import { exportMemberData } from './export/exportMemberData';
+import { listSentMessages } from './export/sentMessages';
 
 export const privacy: Feature = {
   routes: handle(privacyRoutes, {
     'GET /me/consent': readConsent,
     'PUT /me/consent': (scope, { body }) => saveConsent(scope, body),
     'GET /me/data-export': (scope) => exportMemberData(scope, scope.member.id),
+    'GET /me/messages': (scope, { query }) => listSentMessages(scope, query.offset),
     'GET /me/deletion-request': async (scope) => ({
       request: await getDeletionRequest(scope, scope.member.id),
       effect: await resolveDeletionEffect(scope, scope.member.id),

@@ -2,21 +2,16 @@ import type { Facts } from '@salver/core/api/refusal';
 import type { Notice } from '@salver/core/api/routes/notices';
 import type { AuditAction } from '@salver/core/audit';
 import { noticeText, type NoticeText } from '@salver/core/noticeText';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { noticesWithNames } from '../../notices/queries';
 import { inSlices } from '../../staffImport/inSlices';
 import { createSheet, humanizeKey, type ExportSection } from './section';
+import { selectConversationTitle } from './sentMessages';
 
 const formatFacts = (facts: Facts): string =>
   Object.entries(facts)
     .map(([key, value]) => `${humanizeKey(key)}: ${value}`)
     .join(', ');
-
-/** The group's name, its event's name, or the name of the other member of a direct chat. */
-const selectConversationTitle = (memberId: string): RawBuilder<string | null> => sql`coalesce(
-  nullif(conversations.name, ''),
-  (select name from events where events.id = conversations.event_id),
-  (select name from members where id = any(conversations.member_pair) and id <> ${memberId}))`;
 
 const notices: ExportSection = {
   tables: ['notices'],
