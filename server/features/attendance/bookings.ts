@@ -3,7 +3,7 @@ import { unique } from '@salver/core/collections';
 import { DAY, toIso } from '@salver/core/rules/time';
 import { isAnyOf } from '../../platform/database/sql';
 import type { MemberScope } from '../../platform/scope';
-import { shiftSummaries } from '../calendar/shiftSummaries';
+import { isPublishedShift, shiftSummaries } from '../calendar/shiftSummaries';
 import { POSTING_COLUMNS, punchIdsBy, recordOf, selectVenueJson } from './records';
 
 /** How long an ended shift stays in the response, so that a missed check-out can still be made. */
@@ -19,7 +19,7 @@ export async function listBookings(scope: MemberScope): Promise<ResponseOf<'GET 
     .where('assignments.memberId', '=', member.id)
     .where('assignments.endsAt', '>', toIso(now - LOOK_BACK))
     .where((eb) => eb('assignments.state', '=', 'accepted').or('attendances.id', 'is not', null))
-    .where('events.status', '<>', 'draft')
+    .where(isPublishedShift)
     .orderBy('shifts.startsAt')
     .execute();
   const events = await db

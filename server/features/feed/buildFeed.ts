@@ -3,7 +3,7 @@ import { can } from '@salver/core/rules/permissions';
 import { addDays, localDate } from '@salver/core/rules/time';
 import { screenUrl, type ScreenName } from '@salver/core/screens';
 import type { AgencyScope, Caller } from '../../platform/scope';
-import { shiftSummaries, type ShiftQuery } from '../calendar/shiftSummaries';
+import { isPublishedShift, shiftSummaries, type ShiftQuery } from '../calendar/shiftSummaries';
 import { serializeCalendar, type CalendarEntry } from './serializeCalendar';
 
 const PAST_DAYS = 30;
@@ -15,7 +15,7 @@ const selectFeedShifts = (scope: AgencyScope): ShiftQuery =>
   shiftSummaries(scope)
     .where('shifts.date', '>=', addDays(localDate(scope.now, scope.agency.timeZone), -PAST_DAYS))
     .where('shifts.cancelledAt', 'is', null)
-    .where('events.status', '<>', 'draft');
+    .where(isPublishedShift);
 
 const formatLocation = ({ venueName, address }: { venueName: string; address: string }): string =>
   [venueName, address].filter(Boolean).join(', ');

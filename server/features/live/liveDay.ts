@@ -14,9 +14,10 @@ import {
   recordOf,
   selectVenueJson,
 } from '../attendance/records';
+import { isPublishedShift } from '../calendar/shiftSummaries';
 
 /** The shifts on which somebody may be checked in at some time of the agency's day. */
-function shiftsOn({ db, agency }: MemberScope, date: LocalDate) {
+function listShiftsOnDate({ db, agency }: MemberScope, date: LocalDate) {
   const day = localSpan(date, '00:00', '24:00', agency.timeZone);
   return (
     db
@@ -38,7 +39,7 @@ function shiftsOn({ db, agency }: MemberScope, date: LocalDate) {
       .where((eb) => eb.between('shifts.date', addDays(date, -3), addDays(date, 2)))
       .where('shifts.startsAt', '<', toIso(day.end + CHECK_IN_OPENS_BEFORE))
       .where('shifts.endsAt', '>', toIso(day.start - AUTO_CLOSE_AFTER))
-      .where('events.status', '<>', 'draft')
+      .where(isPublishedShift)
       .orderBy('shifts.startsAt')
       .orderBy('jobTitles.name')
       .orderBy('shifts.id')
@@ -96,7 +97,7 @@ export async function liveDay(
   scope: MemberScope,
   date: LocalDate,
 ): Promise<ResponseOf<'GET /live'>> {
-  const shifts = await shiftsOn(scope, date);
+  const shifts = await listShiftsOnDate(scope, date);
   const crew = await loadCrew(
     scope,
     shifts.map(({ id }) => id),
