@@ -2,6 +2,7 @@ import { isCheckedIn } from '@salver/core/rules/punchOptions';
 import { MINUTE } from '@salver/core/rules/time';
 import { trackedTime } from '@salver/core/rules/tracking';
 import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
 import { useToast } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useLocationPermission } from '@/contexts/LocationPermissionContext';
@@ -61,7 +62,9 @@ export function useTrackingSync(): void {
     const target = buildTarget();
     // Updates are serialised, so that a slow start cannot complete after a later stop.
     exclusively('trackingSync', () => updateTracker(target)).catch(() => {
-      if (target) toast(t('attendance.tracking.failed'), { retry: syncTracker });
+      // Android refuses a start from the background. `useOnForeground` then repeats it.
+      if (!target || AppState.currentState === 'background') return;
+      toast(t('attendance.tracking.failed'), { retry: syncTracker });
     });
   }
 

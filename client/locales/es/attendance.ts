@@ -5,7 +5,7 @@ export const attendance: typeof en = {
   checkIn: 'Fichar entrada',
   checkOut: 'Fichar salida',
   checkInAgain: 'Intentar fichar de nuevo',
-  claim: 'Estoy aquí: avisar al responsable',
+  claim: 'Estoy aquí: avisar al organizador',
   shift: 'Turno',
   map: 'Mapa de {{venue}}',
   opensAt: 'El fichaje se abre a las {{time}}.',
@@ -15,7 +15,7 @@ export const attendance: typeof en = {
   elapsed: '{{hours}} h {{minutes}} min',
   recordedOffline: 'Fichado sin conexión',
   checkOutMissing: 'No se ha fichado la salida.',
-  claimPending: 'Esta entrada contará cuando un responsable la acepte.',
+  claimPending: 'Esta entrada contará cuando un organizador la acepte.',
   claimRejected: 'Esta entrada no se ha aceptado.',
   flags: {
     no_location: 'Sin ubicación',
@@ -25,13 +25,13 @@ export const attendance: typeof en = {
   state: {
     notCheckedIn: 'Sin fichar',
     checkedIn: 'En turno',
-    claimed: 'Esperando al responsable',
+    claimed: 'Esperando al organizador',
     checkedOut: 'Salida fichada',
   },
   saved: {
     in: 'Entrada fichada a las {{time}}',
     out: 'Salida fichada a las {{time}}',
-    claim: 'Guardado para el responsable a las {{time}}',
+    claim: 'Guardado para el organizador a las {{time}}',
     offline:
       'Guardado en este dispositivo. Se enviará en cuanto Salver esté abierto y con conexión.',
     withoutLocation: 'Salver no puede leer tu ubicación, así que queda como «sin ubicación».',

@@ -104,7 +104,7 @@ export const access: typeof en = {
     qrCode: 'Codice QR dell’invito',
     scanHint: 'Inquadralo con la fotocamera o scrivi il codice in Salver.',
     shareMessage: 'Entra in {{agency}} su Salver:',
-    expires: 'Vale fino al {{date}}',
+    expires: 'Scadenza: {{date}}',
     uses: '{{uses}} su {{maxUses}} entrati',
     sentTo: 'Inviato a {{email}}',
     sendByEmail: 'Invia via e-mail',

@@ -19,7 +19,7 @@ export const mail: typeof en = {
       '{{agency}} ti invita a coordinare i suoi eventi e le sue squadre. Segui il link o inserisci questo codice nell’app.',
     button: 'Accetta l’invito',
     footnote:
-      'L’invito vale fino al {{date}}. Se non conosci questa agenzia, ignora questa e-mail.',
+      'Scadenza dell’invito: {{date}}. Se non conosci questa agenzia, ignora questa e-mail.',
   },
   notices: {
     heading_one: 'Una novità da {{agency}}',

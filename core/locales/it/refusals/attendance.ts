@@ -2,7 +2,7 @@ import type * as en from '../../en/refusals/attendance';
 
 export const refusals: typeof en.refusals = {
   too_far: 'Sei a {{distanceM}} dalla sede. Timbra entro {{radiusM}}.',
-  too_early: 'È troppo presto. La timbratura apre il {{opensAt}}.',
+  too_early: 'È troppo presto. Apertura della timbratura: {{opensAt}}.',
   check_in_closed: 'Il turno è finito e non si può più timbrare l’entrata.',
   check_in_cancelled: 'Il turno è stato annullato, quindi non si può timbrare.',
   not_booked: 'Questa assegnazione non è più valida.',
