@@ -10,8 +10,9 @@ import { acceptRefusal, answeredWith, requireKnown } from './answers';
 import { describeOffer, payOf } from './myOffers';
 import { openEligibility } from './openShifts';
 import { checkedIn } from './places';
-import { hasAccount, hasEmail, loadRoster } from './roster';
+import { loadRoster } from './roster';
 import { loadVacancy, stateAt, type Vacancy } from './vacancies';
+import { hasAccount, hasEmail } from './workerProfiles';
 
 async function loadVenueAndBriefing(
   { db, agency }: MemberScope,
