@@ -44,14 +44,37 @@ export function getCalendarRange(date: LocalDate): DateRange {
   return { from: weekOf(month.from).from, to: weekOf(month.to).to };
 }
 
-type PackedShifts = Omit<CalendarPage, 'nextDate'>;
+export type PackedShifts = Omit<CalendarPage, 'nextDate'>;
+export type PackedShift = PackedShifts['shifts'][number];
+
+/** The fields that a packed shift holds itself, and does not share with other shifts. */
+export type OwnShiftFields = Pick<CalendarShift, keyof CalendarShift & keyof PackedShift>;
+
+export function packShift(
+  shift: OwnShiftFields,
+  indexes: Pick<PackedShift, 'event' | 'title' | 'time'>,
+): PackedShift {
+  return {
+    id: shift.id,
+    headcount: shift.headcount,
+    accepted: shift.accepted,
+    event: indexes.event,
+    title: indexes.title,
+    time: indexes.time,
+    seriesId: shift.seriesId ?? undefined,
+    offered: shift.offered || undefined,
+    cancelled: shift.cancelled || undefined,
+    openToAll: shift.openToAll || undefined,
+    mine: shift.mine,
+  };
+}
 
 /**
- * Lists each venue, event and job title once and omits default values, so that a busy month fits
- * into one entry of the offline cache.
+ * Lists each venue, event, job title and time once and omits default values, so that a busy month
+ * fits into one entry of the offline cache.
  */
 export function packShifts(shifts: CalendarShift[]): PackedShifts {
-  const packed: PackedShifts = { venues: [], events: [], jobTitles: [], shifts: [] };
+  const packed: PackedShifts = { venues: [], events: [], jobTitles: [], times: [], shifts: [] };
   const indexById = new Map<string, number>();
 
   /** Appends `entry` to `list` unless `id` is already listed, and returns its index. */
@@ -64,24 +87,13 @@ export function packShifts(shifts: CalendarShift[]): PackedShifts {
   }
 
   for (const shift of shifts) {
-    const { venueId, venueName, timeZone, approximate } = shift;
+    const { venueId, venueName, timeZone, approximate, date, startsAt, endsAt } = shift;
     const { eventId, eventName, draft, clientId, jobTitleId, jobTitle } = shift;
     const venue = addOnce(packed.venues, venueId, { venueId, venueName, timeZone, approximate });
-    packed.shifts.push({
-      id: shift.id,
-      date: shift.date,
-      startsAt: shift.startsAt,
-      endsAt: shift.endsAt,
-      headcount: shift.headcount,
-      accepted: shift.accepted,
-      event: addOnce(packed.events, eventId, { eventId, eventName, draft, clientId, venue }),
-      title: addOnce(packed.jobTitles, jobTitleId, { jobTitleId, jobTitle }),
-      seriesId: shift.seriesId ?? undefined,
-      offered: shift.offered || undefined,
-      cancelled: shift.cancelled || undefined,
-      openToAll: shift.openToAll || undefined,
-      mine: shift.mine,
-    });
+    const event = addOnce(packed.events, eventId, { eventId, eventName, draft, clientId, venue });
+    const title = addOnce(packed.jobTitles, jobTitleId, { jobTitleId, jobTitle });
+    const time = addOnce(packed.times, date + startsAt + endsAt, { date, startsAt, endsAt });
+    packed.shifts.push(packShift(shift, { event, title, time }));
   }
   return packed;
 }
@@ -93,14 +105,16 @@ function getEntry<Entry>(list: Entry[], index: number): Entry {
   return entry;
 }
 
-export function unpackShifts({ venues, events, jobTitles, shifts }: PackedShifts): CalendarShift[] {
-  return shifts.map(({ event: eventIndex, title: titleIndex, ...shift }) => {
+export function unpackShifts(packed: PackedShifts): CalendarShift[] {
+  const { venues, events, jobTitles, times, shifts } = packed;
+  return shifts.map(({ event: eventIndex, title: titleIndex, time: timeIndex, ...shift }) => {
     const { venue: venueIndex, ...event } = getEntry(events, eventIndex);
     return {
       ...shift,
       ...event,
       ...getEntry(venues, venueIndex),
       ...getEntry(jobTitles, titleIndex),
+      ...getEntry(times, timeIndex),
       seriesId: shift.seriesId ?? null,
       offered: shift.offered ?? 0,
       cancelled: shift.cancelled ?? false,

@@ -26,6 +26,19 @@ test('an organiser sees every shift of the range in time order, with its coverag
   });
 });
 
+test('shifts with the same times are ordered by event name, then by job title', async () => {
+  const { agency, manager, create, fixed } = await schedulingAgency(env);
+  const chef = await agency.createJobTitle({ name: 'Chef' });
+  await create([fixed(), fixed({ jobTitleId: chef.id })], { name: 'Wedding' });
+  await create([fixed()], { name: 'Ball' });
+
+  expect(await calendarOf(manager)).toMatchObject([
+    { eventName: 'Ball', jobTitle: 'Waiter' },
+    { eventName: 'Wedding', jobTitle: 'Chef' },
+    { eventName: 'Wedding', jobTitle: 'Waiter' },
+  ]);
+});
+
 test('a worker sees their shifts, their live offers and open shifts, and nothing else', async () => {
   const agency = await env.createAgency();
   const worker = await agency.createWorker();

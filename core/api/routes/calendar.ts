@@ -4,7 +4,7 @@ import { date, id, problem } from '../fields';
 import type { RouteGroup } from '../route';
 import { shiftSummary } from './shared';
 
-/** `venue`, `event` and `title` are indexes into `venues`, `events` and `jobTitles`. */
+/** `venue`, `event`, `title` and `time` index `venues`, `events`, `jobTitles` and `times`. */
 const calendarPage = z.object({
   venues: z.array(
     shiftSummary
@@ -17,19 +17,19 @@ const calendarPage = z.object({
       .extend({ venue: z.number() }),
   ),
   jobTitles: z.array(shiftSummary.pick({ jobTitleId: true, jobTitle: true })),
+  times: z.array(shiftSummary.pick({ date: true, startsAt: true, endsAt: true })),
   /** In time order. An optional field is omitted if it is null, 0 or false. */
   shifts: z.array(
-    shiftSummary
-      .pick({ id: true, date: true, startsAt: true, endsAt: true, headcount: true, accepted: true })
-      .extend({
-        event: z.number(),
-        title: z.number(),
-        seriesId: id('series').optional(),
-        offered: z.number().optional(),
-        cancelled: z.boolean().optional(),
-        openToAll: z.boolean().optional(),
-        mine: z.enum(INVOLVEMENTS).optional(),
-      }),
+    shiftSummary.pick({ id: true, headcount: true, accepted: true }).extend({
+      event: z.number(),
+      title: z.number(),
+      time: z.number(),
+      seriesId: id('series').optional(),
+      offered: z.number().optional(),
+      cancelled: z.boolean().optional(),
+      openToAll: z.boolean().optional(),
+      mine: z.enum(INVOLVEMENTS).optional(),
+    }),
   ),
   /** The date of the caller's first shift after the range. */
   nextDate: z.string().nullable(),

@@ -6,7 +6,8 @@ import { daysBetween, toIso, type DateRange } from '@salver/core/rules/time';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/scope';
 import { openShiftsFor } from '../offers/openShifts';
-import { shiftSummaries } from './shiftSummaries';
+import { loadOrganiserShifts } from './organiserShifts';
+import { isPublishedShift, shiftSummaries } from './shiftSummaries';
 
 const MAX_RANGE_DAYS = 62;
 
@@ -15,43 +16,24 @@ const compareText = (a: string, b: string): number => Number(a > b) - Number(a <
 const compareShifts = (a: CalendarShift, b: CalendarShift): number =>
   compareText(a.date, b.date) || compareText(a.startsAt, b.startsAt) || compareText(a.id, b.id);
 
-interface VisibleShifts {
-  shifts: CalendarShift[];
-  next: { date: string } | undefined;
+async function readOrganiserCalendar(scope: MemberScope, range: DateRange): Promise<CalendarPage> {
+  const nextShift = await scope.db
+    .selectFrom('shifts')
+    .select('date')
+    .where('date', '>', range.to)
+    .where('cancelledAt', 'is', null)
+    .orderBy('date')
+    .limit(1)
+    .executeTakeFirst();
+  return { ...(await loadOrganiserShifts(scope, range)), nextDate: nextShift?.date ?? null };
 }
 
-async function listOrganiserShifts(
-  scope: MemberScope,
-  { from, to }: DateRange,
-): Promise<VisibleShifts> {
-  return {
-    shifts: await shiftSummaries(scope)
-      .select('venues.approximate')
-      .where('shifts.date', '>=', from)
-      .where('shifts.date', '<=', to)
-      .orderBy('shifts.date')
-      .orderBy('shifts.startsAt')
-      .orderBy('events.name')
-      .orderBy('jobTitles.name')
-      .orderBy('shifts.id')
-      .execute(),
-    next: await scope.db
-      .selectFrom('shifts')
-      .select('date')
-      .where('date', '>', to)
-      .where('cancelledAt', 'is', null)
-      .orderBy('date')
-      .limit(1)
-      .executeTakeFirst(),
-  };
-}
-
-async function listWorkerShifts(scope: MemberScope, range: DateRange): Promise<VisibleShifts> {
+async function readWorkerCalendar(scope: MemberScope, range: DateRange): Promise<CalendarPage> {
   const mine = shiftSummaries(scope)
     .innerJoin('assignments', 'assignments.shiftId', 'shifts.id')
     .select(sql<'accepted' | 'offered'>`assignments.state`.as('mine'))
     .where('assignments.memberId', '=', scope.member.id)
-    .where('events.status', '<>', 'draft')
+    .where(isPublishedShift)
     .where(
       sql<boolean>`(assignments.state = 'accepted' or (assignments.state = 'offered'
         and assignments.expires_at > ${toIso(scope.now)} and shifts.cancelled_at is null))`,
@@ -62,24 +44,21 @@ async function listWorkerShifts(scope: MemberScope, range: DateRange): Promise<V
     .execute();
   const ownIds = new Set(own.map(({ id }) => id));
   const open = (await openShiftsFor(scope, range)).filter(({ id }) => !ownIds.has(id));
-  return {
-    shifts: [...own, ...open.map((shift) => ({ ...shift, mine: 'open' as const }))].sort(
-      compareShifts,
-    ),
-    next: await mine
-      .where('shifts.date', '>', range.to)
-      .where('shifts.cancelledAt', 'is', null)
-      .orderBy('shifts.date')
-      .limit(1)
-      .executeTakeFirst(),
-  };
+  const shifts = [...own, ...open.map((shift) => ({ ...shift, mine: 'open' as const }))];
+  const nextShift = await mine
+    .where('shifts.date', '>', range.to)
+    .where('shifts.cancelledAt', 'is', null)
+    .orderBy('shifts.date')
+    .limit(1)
+    .executeTakeFirst();
+  return { ...packShifts(shifts.sort(compareShifts)), nextDate: nextShift?.date ?? null };
 }
 
 export async function readCalendar(scope: MemberScope, range: DateRange): Promise<CalendarPage> {
   if (daysBetween(range.from, range.to) >= MAX_RANGE_DAYS) {
     throw new Refusal('range_too_long', { days: MAX_RANGE_DAYS });
   }
-  const listShifts = can(scope.member, 'organise') ? listOrganiserShifts : listWorkerShifts;
-  const { shifts, next } = await listShifts(scope, range);
-  return { ...packShifts(shifts), nextDate: next?.date ?? null };
+  return can(scope.member, 'organise')
+    ? readOrganiserCalendar(scope, range)
+    : readWorkerCalendar(scope, range);
 }
