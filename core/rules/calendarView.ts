@@ -45,7 +45,7 @@ export function getPagedDate(
 export const ID_FILTERS = ['eventId', 'clientId', 'venueId', 'jobTitleId'] as const;
 
 export interface CalendarFilters extends Partial<Record<(typeof ID_FILTERS)[number], string>> {
-  /** Keeps only published shifts that have not ended and have open slots. */
+  /** Keeps only published shifts that have not ended and are not fully booked. */
   understaffedOnly?: boolean;
   includeCancelled?: boolean;
 }

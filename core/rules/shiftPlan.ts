@@ -92,6 +92,8 @@ function outerDates(schedule: Schedule): LocalDate[] {
   return schedule.pattern === 'fixed' ? [schedule.date] : schedule.days.map(({ date }) => date);
 }
 
+export const getFirstDate = (schedule: Schedule): LocalDate => outerDates(schedule).reduce(earlier);
+
 /** An event's dates, stretched so that they hold all of its shifts. */
 export function stretchedOver(dates: DateRange, schedules: Schedule[]): DateRange {
   const outer = schedules.flatMap(outerDates);

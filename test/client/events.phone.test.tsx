@@ -25,6 +25,12 @@ const renderSheet = (Sheet, replies, role) =>
     replies: { ...EVENT_REPLIES, ...replies },
   });
 
+async function submitHours(start, end) {
+  await fillField('Start', start);
+  await fillField('End', end);
+  await press('Add');
+}
+
 async function fillNewEvent({ start, end }) {
   await fillField('Event name', 'Summer Ball');
   await press('Venue');
@@ -32,9 +38,7 @@ async function fillNewEvent({ start, end }) {
   await press('Add shift');
   await press('Job title');
   await press('Waiter', 'radio');
-  await fillField('Start', start);
-  await fillField('End', end);
-  await press('Add');
+  await submitHours(start, end);
 }
 
 test('the editor saves a draft with its shift', async () => {
@@ -72,6 +76,42 @@ test('postponing an event moves its last day and its shifts', async () => {
   await fillField('First day', '14/05/2027');
   await press('Save');
   expect(getRequestBody(updateEvent)).toMatchObject({ endDate: '2027-05-14', moveShifts: true });
+});
+
+test('an event without dates takes them from its first shift', async () => {
+  await renderApp('NewEvent', { replies: EVENT_REPLIES });
+  await press('Add Waiter shift');
+  await fillField('Date', '14/05/2027');
+  await submitHours('18', '23');
+  expect(screen.getByLabelText('First day')).toHaveDisplayValue('14/05/2027');
+});
+
+test('a half-typed first day does not move a last day that was entered before it', async () => {
+  await renderApp('NewEvent', { replies: EVENT_REPLIES });
+  await fillField('Last day', '16/05/2027');
+  await fillField('First day', '14/05/20');
+  await fillField('First day', '14/05/2027');
+  expect(screen.getByLabelText('Last day')).toHaveDisplayValue('16/05/2027');
+});
+
+test('a preset adds its job title and usual skills at the times of the previous shift', async () => {
+  const createEvent = jest.fn(() => SAVED_EVENT);
+  await renderScreen('NewEvent', { 'POST /events': createEvent });
+  await fillNewEvent({ start: '18', end: '23' });
+  await press('Add Bartender shift');
+  await fireEventAsync.changeText(screen.getAllByLabelText('People needed')[1], '8');
+  await press('Save');
+  expect(getRequestBody(createEvent).shifts).toMatchObject([
+    { jobTitleId: 'title-1', headcount: 1 },
+    { jobTitleId: 'title-2', headcount: 8, start: '18:00', requiredSkills: ['Cocktails'] },
+  ]);
+});
+
+test('an event whose slots are all on offer has no staffing button', async () => {
+  const event = { ...EVENT, offered: 4, hasOpenSlots: false };
+  await renderScreen('Event', { 'GET /events/:eventId': event });
+  await screen.findByText(/1 of 5 booked · 4 offered/);
+  expect(screen.queryByRole('button', { name: 'Staff this event' })).toBeNull();
 });
 
 test('closing an event first warns of the shifts that it cancels', async () => {

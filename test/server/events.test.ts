@@ -200,3 +200,28 @@ test('the list puts what is coming first, and its search forgives accents and a 
   expect(await names({ search: '%' })).toEqual([]);
   expect(await manager.call('GET /events', { query: { limit: 2 } })).toMatchObject({ more: true });
 });
+
+test('an event has open slots until each is booked or on offer', async () => {
+  const { agency, create, read, fixed } = await schedulingAgency(env);
+  const event = await create([fixed({ headcount: 2 })]);
+  await agency.createBooking(event.shifts[0], await agency.createWorker());
+  expect(await read(event)).toMatchObject({ offered: 0, hasOpenSlots: true });
+  await agency.createOffer(event.shifts[0], await agency.createWorker());
+  expect(await read(event)).toMatchObject({ offered: 1, hasOpenSlots: false });
+});
+
+test('a shift preset has the skills that its job title most often requires', async () => {
+  const { manager, create, fixed, weekly } = await schedulingAgency(env);
+  await create([weekly({ requiredSkills: ['Tray'] }), fixed({ requiredSkills: ['Flambé'] })]);
+  const { presets } = await manager.call('GET /shift-presets');
+  expect(presets).toMatchObject([{ jobTitle: 'Waiter', requiredSkills: ['Tray'] }]);
+});
+
+test('shift presets list the job titles that are not archived, most used first', async () => {
+  const { agency, manager, create, fixed } = await schedulingAgency(env);
+  await agency.createJobTitle({ name: 'Chef' });
+  await agency.createJobTitle({ name: 'Butler', archivedAt: '2027-05-01T00:00:00Z' });
+  await create([fixed()]);
+  const { presets } = await manager.call('GET /shift-presets');
+  expect(presets.map(({ jobTitle }) => jobTitle)).toEqual(['Waiter', 'Chef']);
+});

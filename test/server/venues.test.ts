@@ -90,3 +90,11 @@ test('clients and venues can be deleted until an event uses them', async () => {
   });
   expect(await call('GET /venues', { query: {} })).toMatchObject({ venues: [{ name: 'Used' }] });
 });
+
+test('sorting by usage lists the venue with the most events first', async () => {
+  const { agency, manager, create } = await schedulingAgency(env);
+  await agency.createVenue({ name: 'Arena' });
+  await create([]);
+  const { venues } = await manager.call('GET /venues', { query: { sort: 'usage' } });
+  expect(venues.map(({ name }) => name)).toEqual(['Palazzo Reale', 'Arena']);
+});

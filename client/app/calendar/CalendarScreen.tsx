@@ -3,6 +3,7 @@ import { getCalendarRange, unpackShifts } from '@salver/core/rules/calendar';
 import { filterShifts, getViewRange } from '@salver/core/rules/calendarView';
 import { isWithin, MINUTE, SECOND } from '@salver/core/rules/time';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Agenda } from '@/components/calendar/Agenda';
 import { CalendarContext, type CalendarState } from '@/components/calendar/CalendarContext';
 import { CalendarEmptyState } from '@/components/calendar/CalendarEmptyState';
@@ -24,6 +25,8 @@ import { useToday } from '@/hooks/useToday';
 
 /** A worker has no filters, and must see that a booked shift was cancelled. */
 const WORKER_FILTERS = { includeCancelled: true };
+/** The sidebar, the narrowest week grid and the side pane. Below it, a shift opens as a screen. */
+const MIN_WINDOW_WIDTH_FOR_PANE = 1280;
 
 export default function CalendarScreen(): ReactNode {
   const t = useText();
@@ -51,7 +54,8 @@ export default function CalendarScreen(): ReactNode {
     now,
   );
   const viewRange = getViewRange(view, date);
-  const paneShiftId = layout === 'wide' ? params.shiftId : undefined;
+  const hasRoomForPane = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_PANE;
+  const paneShiftId = hasRoomForPane ? params.shiftId : undefined;
 
   const state: CalendarState = {
     view,
@@ -63,7 +67,7 @@ export default function CalendarScreen(): ReactNode {
     shiftsByDate: groupBy(filteredShifts, (shift) => shift.date),
     selectDate: params.setDate,
     openDay: params.openDay,
-    openShift: layout === 'wide' ? params.setShiftId : (shiftId) => navigate('Shift', { shiftId }),
+    openShift: hasRoomForPane ? params.setShiftId : (shiftId) => navigate('Shift', { shiftId }),
   };
 
   const checklist = firstSteps && !firstSteps.event && <FirstSteps completed={firstSteps} />;

@@ -74,7 +74,7 @@ export function ShiftCard({
         )}
         {status === 'open' && (
           <InfoLine icon="users">
-            {t('calendar.placesLeft', { count: shift.headcount - shift.accepted })}
+            {t('calendar.slotsLeft', { count: shift.headcount - shift.accepted })}
           </InfoLine>
         )}
       </Stack>

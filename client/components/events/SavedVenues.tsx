@@ -16,7 +16,7 @@ interface SavedVenuesProps {
 export function SavedVenues({ clientId, onSelect }: SavedVenuesProps): ReactNode {
   const t = useText();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const venues = useRead('GET /venues', { query: {} }).data?.venues ?? [];
+  const venues = useRead('GET /venues', { query: { sort: 'usage' } }).data?.venues ?? [];
   const sortedVenues = [
     ...venues.filter((venue) => venue.clientId === clientId),
     ...venues.filter((venue) => venue.clientId !== clientId),

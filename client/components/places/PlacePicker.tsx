@@ -67,6 +67,11 @@ export function PlacePicker({
     if (pasted) void dropPin.run(pasted);
   };
 
+  function getPlaceholder(): string {
+    if (onSelectVenue) return t(lacksStreetData ? 'places.savedOrTown' : 'places.savedOrAddress');
+    return t(lacksStreetData ? 'places.pasteOrTown' : `places.${purpose}.search`);
+  }
+
   return (
     <Stack>
       {lacksStreetData && !value && (
@@ -74,7 +79,7 @@ export function PlacePicker({
       )}
       <SearchField
         label={t(`places.${purpose}.search`)}
-        placeholder={t(lacksStreetData ? 'places.pasteOrTown' : `places.${purpose}.search`)}
+        placeholder={getPlaceholder()}
         value={text}
         onChange={handleTextChange}
         error={error}

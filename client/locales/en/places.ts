@@ -8,6 +8,8 @@ export const places = {
     whyPosition:
       'Salver reads your position once, to set your home. Your agency sees the town and the distance, never the spot.',
   },
+  savedOrTown: 'Saved venue, town or map link',
+  savedOrAddress: 'Saved venue, address or link',
   pasteOrTown: 'Map link, coordinates or town',
   noStreets:
     'Street addresses are not loaded on this server. Paste a map link or coordinates, use your position, or find the town and drop a pin.',

@@ -46,10 +46,11 @@ export const events: typeof en = {
     moveShifts: 'Mover también los turnos',
     moveShiftsHint: 'Conservan horarios y personas. Se avisa a quien ya tiene plaza.',
     venueChanged: 'Quien ya tiene plaza recibe aviso del nuevo lugar y puede retirarse.',
-    shiftsHint: 'Uno por cada puesto: camareros, barman, cocineros.',
+    shiftsHint: 'Uno por cada puesto. Cada uno parte del horario del anterior.',
     savedShifts_one: 'Este evento tiene {{count}} turno. Ábrelo desde el evento para cambiarlo.',
     savedShifts_other:
       'Este evento tiene {{count}} turnos. Abre uno desde el evento para cambiarlo.',
+    addPlan: 'Añadir un turno de {{jobTitle}}',
     editPlan: 'Editar el turno de {{jobTitle}}',
     removePlan: 'Quitar el turno de {{jobTitle}}',
     planRemoved: 'Turno quitado',

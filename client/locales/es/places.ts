@@ -10,6 +10,8 @@ export const places: typeof en = {
     whyPosition:
       'Salver lee tu ubicación una vez para fijar tu domicilio. Tu agencia ve la localidad y la distancia, nunca el punto exacto.',
   },
+  savedOrTown: 'Lugar guardado, localidad o enlace',
+  savedOrAddress: 'Lugar guardado, dirección o enlace',
   pasteOrTown: 'Enlace de mapa, coordenadas o localidad',
   noStreets:
     'Este servidor no tiene direcciones cargadas. Pega un enlace de mapa o unas coordenadas, usa tu ubicación, o busca la localidad y coloca el marcador.',

@@ -11,6 +11,8 @@ export const places: typeof en = {
     whyPosition:
       'Salver legge la tua posizione una volta, per impostare casa tua. L’agenzia vede il comune e la distanza, mai il punto esatto.',
   },
+  savedOrTown: 'Sede salvata, comune o link',
+  savedOrAddress: 'Sede salvata, indirizzo o link',
   pasteOrTown: 'Link di una mappa, coordinate o comune',
   noStreets:
     'Su questo server non sono caricati gli indirizzi. Incolla il link di una mappa o le coordinate, usa la tua posizione, oppure cerca il comune e metti il segnaposto.',

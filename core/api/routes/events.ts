@@ -40,6 +40,10 @@ const eventSummary = z.object({
   shifts: z.number(),
   headcount: z.number(),
   accepted: z.number(),
+  /** Live offers. */
+  offered: z.number(),
+  /** Whether a shift that has not ended has a slot that is neither booked nor on offer. */
+  hasOpenSlots: z.boolean(),
 });
 export type EventSummary = z.infer<typeof eventSummary>;
 
@@ -74,6 +78,9 @@ const editableShift = z.object({
   series: recurrence.nullable(),
 });
 export type EditableShift = z.infer<typeof editableShift>;
+
+const shiftPreset = editableShift.pick({ jobTitleId: true, jobTitle: true, requiredSkills: true });
+export type ShiftPreset = z.infer<typeof shiftPreset>;
 
 const ofEvent = z.object({ eventId: id('event') });
 const ofShift = z.object({ shiftId: id('shift') });
@@ -151,6 +158,11 @@ export const eventRoutes = {
     params: ofEvent,
     body: z.object({ shifts: shiftPlans.min(1) }),
     response: saved,
+  },
+  'GET /shift-presets': {
+    summary: 'The most used job titles, each with the skills that its shifts usually require',
+    access: 'organise',
+    response: z.object({ presets: z.array(shiftPreset) }),
   },
   'GET /shifts/:shiftId/plan': {
     summary: 'A shift as its editor shows it',

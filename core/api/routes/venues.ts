@@ -81,7 +81,12 @@ export const venueRoutes = {
   'GET /venues': {
     summary: 'The saved venues. A search of name, address and client forgives accents and typos',
     access: 'organise',
-    query: z.object({ search: freeText(200).optional(), clientId: id('client').optional() }),
+    query: z.object({
+      search: freeText(200).optional(),
+      clientId: id('client').optional(),
+      /** `usage` lists the venues with the most events first. */
+      sort: z.enum(['name', 'usage']).default('name'),
+    }),
     response: z.object({ venues: z.array(venue) }),
   },
   'GET /venues/:venueId': {

@@ -9,6 +9,7 @@ import { lockUnclosedEvent } from './lockEvent';
 import { listEvents, listEventShifts, readEditableShift, readEvent } from './readEvents';
 import { createEvent, updateEvent } from './saveEvent';
 import { topUpSeries } from './series';
+import { listShiftPresets } from './shiftPresets';
 
 export const events: Feature = {
   routes: handle(eventRoutes, {
@@ -27,6 +28,7 @@ export const events: Feature = {
       const event = await lockUnclosedEvent(scope, params.eventId);
       return { id: event.id, shiftIds: await addEnteredPlans(scope, event, body.shifts) };
     },
+    'GET /shift-presets': async (scope) => ({ presets: await listShiftPresets(scope) }),
     'GET /shifts/:shiftId/plan': (scope, { params }) => readEditableShift(scope, params.shiftId),
     'PATCH /shifts/:shiftId': (scope, { params, body }) => editShift(scope, params.shiftId, body),
     'POST /shifts/:shiftId/cancel': async (scope, { params, body }) => ({

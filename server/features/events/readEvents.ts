@@ -27,10 +27,12 @@ type Query<Key extends 'GET /events' | 'GET /events/:eventId/shifts'> = InputOf<
 const liveShifts = sql`shifts.event_id = events.id and shifts.cancelled_at is null`;
 const clientName = sql<string | null>`(select name from clients where id = events.client_id)`;
 
-const eventSummaries = ({
+function selectEventSummaries({
   db,
-}: AgencyScope): SelectQueryBuilder<DB, 'events' | 'venues', EventSummary> =>
-  db
+  now,
+}: AgencyScope): SelectQueryBuilder<DB, 'events' | 'venues', EventSummary> {
+  const isLiveOffer = sql`(state = 'offered' and expires_at > ${toIso(now)})`;
+  return db
     .selectFrom('events')
     .innerJoin('venues', 'venues.id', 'events.venueId')
     .select([
@@ -48,7 +50,16 @@ const eventSummaries = ({
         where ${liveShifts})`.as('headcount'),
       sql<number>`(select count(*) from shifts join assignments on assignments.shift_id = shifts.id
         where ${liveShifts} and assignments.state = 'accepted')`.as('accepted'),
+      sql<number>`(select count(*) from shifts join assignments on assignments.shift_id = shifts.id
+        where ${liveShifts} and ${isLiveOffer})`.as('offered'),
+      sql<boolean>`exists (select from shifts
+        where ${liveShifts} and ends_at > ${toIso(now)} and headcount > (
+          select count(*) from assignments
+          where shift_id = shifts.id and (state = 'accepted' or ${isLiveOffer})))`.as(
+        'hasOpenSlots',
+      ),
     ]);
+}
 
 export async function listEvents(
   scope: AgencyScope,
@@ -62,7 +73,7 @@ export async function listEvents(
     closed: sql`status = 'closed'`,
     all: sql`true`,
   };
-  let events = eventSummaries(scope).where(conditions[list]);
+  let events = selectEventSummaries(scope).where(conditions[list]);
   if (clientId) events = events.where('events.clientId', '=', clientId);
   if (from) events = events.where('endDate', '>=', from);
   if (to) events = events.where('startDate', '<=', to);
@@ -83,7 +94,7 @@ export async function listEvents(
 
 export async function readEvent(scope: AgencyScope, eventId: string): Promise<FullEvent> {
   const { venueId, dressCode, meetingPoint, contact, notes, ...event } = found(
-    await eventSummaries(scope)
+    await selectEventSummaries(scope)
       .select(['venueId', 'dressCode', 'meetingPoint', 'contact', 'notes'])
       .select(
         sql<number>`(select count(*) from shifts

@@ -15,7 +15,7 @@ export const readVenue = async (scope: AgencyScope, venueId: string): Promise<Ve
 
 export function listVenues(
   scope: AgencyScope,
-  { search, clientId }: { search?: string; clientId?: string },
+  { search, clientId, sort }: { search?: string; clientId?: string; sort: 'name' | 'usage' },
 ): Promise<Venue[]> {
   let venues = allVenues(scope);
   if (clientId) venues = venues.where('clientId', '=', clientId);
@@ -23,6 +23,9 @@ export function listVenues(
     venues = venues
       .where(resembles(sql`concat_ws(' ', name, address, ${clientName})`, search))
       .orderBy(resemblance(sql`name`, search), 'desc');
+  }
+  if (sort === 'usage') {
+    venues = venues.orderBy(sql`(select count(*) from events where venue_id = venues.id)`, 'desc');
   }
   return venues.orderBy(sql`lower(unaccent(name))`).execute();
 }

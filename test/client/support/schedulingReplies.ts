@@ -29,6 +29,8 @@ export const EVENT = {
   upcomingShifts: 2,
   headcount: 5,
   accepted: 1,
+  offered: 0,
+  hasOpenSlots: true,
   venue: VENUE,
   briefing: { dressCode: '', meetingPoint: '', contact: '', notes: '' },
   series: [],
@@ -39,6 +41,12 @@ export const EVENT_REPLIES = {
   'GET /clients': { clients: [{ id: VENUE.clientId, name: VENUE.clientName }] },
   'GET /venues': { venues: [VENUE] },
   'GET /job-titles': { jobTitles: [{ id: 'title-1', name: 'Waiter', archived: false, pay: null }] },
+  'GET /shift-presets': {
+    presets: [
+      { jobTitleId: 'title-1', jobTitle: 'Waiter', requiredSkills: ['Table service'] },
+      { jobTitleId: 'title-2', jobTitle: 'Bartender', requiredSkills: ['Cocktails'] },
+    ],
+  },
   'GET /events/:eventId': EVENT,
   'GET /events/:eventId/shifts': { shifts: [SHIFT], more: false },
   'GET /shifts/:shiftId/plan': {

@@ -21,7 +21,7 @@ export function EventDetail({ event }: { event: FullEvent }): ReactNode {
     <Stack gap={space.section} style={hasColumns && styles.columns}>
       <Stack gap={space.section} style={hasColumns && styles.mainColumn}>
         <Stack>
-          <EventCard event={event} />
+          <EventCard event={event} hideName={hasColumns} />
           {event.status === 'draft' && <Banner message={t('events.detail.draftNote')} />}
           {event.status === 'closed' && (
             <Banner icon="lock" message={t('events.detail.closedNote')} />

@@ -23,7 +23,7 @@ export function EventMainButton({ event }: { event: FullEvent }): ReactNode {
       />
     );
   }
-  if (event.upcomingShifts === 0 || event.accepted >= event.headcount) return null;
+  if (!event.hasOpenSlots) return null;
   return (
     <Button
       label={t('events.detail.staff')}

@@ -23,7 +23,8 @@ export function EventMenu({ event }: { event: FullEvent }): ReactNode {
   const [openSheet, setOpenSheet] = useState<'copy' | 'bonus'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const { id: eventId, clientId, status, startDate, endDate } = event;
-  const calendarDate = isWithin(today, { from: startDate, to: endDate }) ? today : startDate;
+  const isToday = isWithin(today, { from: startDate, to: endDate });
+  const calendarDate = isToday ? today : startDate;
   const hasStarted = status !== 'draft' && startDate <= today;
   const lastWorkedDate = earlier(endDate, today);
   const workedFilter = {
@@ -34,6 +35,14 @@ export function EventMenu({ event }: { event: FullEvent }): ReactNode {
   return (
     <>
       <Menu>
+        {status === 'published' && isToday && (
+          <MenuRow
+            icon="radio"
+            tone="green"
+            title={t('shifts.watchLive')}
+            onPress={() => navigate('Live', { eventId })}
+          />
+        )}
         {status !== 'draft' && (
           <MenuRow
             icon="message-circle"

@@ -1,5 +1,5 @@
-import { movedBy } from '@salver/core/rules/shiftPlan';
-import { addDays, daysBetween, type LocalDate } from '@salver/core/rules/time';
+import { getFirstDate, movedBy } from '@salver/core/rules/shiftPlan';
+import { addDays, daysBetween } from '@salver/core/rules/time';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { FormDate, Grid } from '@/components/ui';
@@ -7,14 +7,15 @@ import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import type { EventFormValues } from './values';
 
-/** Moves `endDate` and the unsaved shifts by as many days as `startDate` has moved. */
+/** Moves the unsaved shifts, and `endDate` unless it is pinned, by `dayOffset` days. */
 function moveDependentDates(
   form: UseFormReturn<EventFormValues>,
-  previousStartDate: LocalDate,
+  dayOffset: number,
+  isEndDatePinned: boolean,
 ): void {
   const { startDate, endDate, shifts } = form.getValues();
-  const dayOffset = previousStartDate ? daysBetween(previousStartDate, startDate) : 0;
-  form.setValue('endDate', endDate ? addDays(endDate, dayOffset) : startDate, {
+  const endDateOffset = isEndDatePinned ? 0 : dayOffset;
+  form.setValue('endDate', endDate ? addDays(endDate, endDateOffset) : startDate, {
     shouldValidate: true,
   });
   form.setValue(
@@ -27,14 +28,27 @@ export function EventDateFields({ form }: { form: UseFormReturn<EventFormValues>
   const t = useText();
   const format = useFormat();
   const { control } = form;
-  const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
+  const [startDate, endDate, [firstPlan]] = useWatch({
+    control,
+    name: ['startDate', 'endDate', 'shifts'],
+  });
   const previousStartDate = useRef(startDate);
+  // A half-typed date can be valid too ("14/05/20"), so the first `startDate` may be years off. An
+  // `endDate` that was entered before it must not follow it.
+  const isEndDatePinned = useRef(false);
 
   useEffect(() => {
     if (!startDate || startDate === previousStartDate.current) return;
-    moveDependentDates(form, previousStartDate.current);
+    if (!previousStartDate.current) isEndDatePinned.current = form.getValues('endDate') !== '';
+    const dayOffset = daysBetween(previousStartDate.current || startDate, startDate);
+    moveDependentDates(form, dayOffset, isEndDatePinned.current);
     previousStartDate.current = startDate;
   }, [form, startDate]);
+
+  useEffect(() => {
+    if (!firstPlan || previousStartDate.current) return;
+    form.setValue('startDate', getFirstDate(firstPlan), { shouldValidate: true });
+  }, [form, firstPlan]);
 
   return (
     <Grid>

@@ -79,6 +79,7 @@ export function EventEditor({ event, defaultValues, onSave }: EventEditorProps):
             name="name"
             label={t('events.editor.name')}
             icon="star"
+            autoFocus={!event}
             required
           />
           <ClientField control={control} name="clientId" />

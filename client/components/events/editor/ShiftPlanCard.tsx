@@ -1,20 +1,21 @@
-import type { ShiftPlan } from '@salver/core/rules/shiftPlan';
+import { MOST_PEOPLE_ON_A_SHIFT, type ShiftPlan } from '@salver/core/rules/shiftPlan';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSpokenLanguages } from '@/components/people/useSpokenLanguages';
 import { useRateText } from '@/components/payroll/useRateText';
-import { Card, IconButton, InfoLine, Row, space, Text } from '@/components/ui';
+import { Card, IconButton, InfoLine, Row, space, Stepper, Text } from '@/components/ui';
 import { useRead } from '@/hooks/useRead';
 import { useText } from '@/hooks/useText';
 import { ScheduleLines } from '../ScheduleLines';
 
 interface ShiftPlanCardProps {
   plan: ShiftPlan;
+  onChange(plan: ShiftPlan): void;
   onEdit(): void;
   onRemove(): void;
 }
 
-export function ShiftPlanCard({ plan, onEdit, onRemove }: ShiftPlanCardProps): ReactNode {
+export function ShiftPlanCard({ plan, onChange, onEdit, onRemove }: ShiftPlanCardProps): ReactNode {
   const t = useText();
   const formatRate = useRateText();
   const jobTitles = useRead('GET /job-titles').data?.jobTitles;
@@ -52,6 +53,21 @@ export function ShiftPlanCard({ plan, onEdit, onRemove }: ShiftPlanCardProps): R
       )}
       {plan.hourlyRate !== null && (
         <InfoLine icon="credit-card">{formatRate(plan.hourlyRate)}</InfoLine>
+      )}
+      {plan.pattern !== 'custom' && (
+        <Row justify="space-between">
+          <Text variant="label" grow>
+            {t('events.shift.headcount')}
+          </Text>
+          <Stepper
+            label={t('events.shift.headcount')}
+            hideLabel
+            value={plan.headcount}
+            onChange={(headcount) => onChange({ ...plan, headcount })}
+            min={1}
+            max={MOST_PEOPLE_ON_A_SHIFT}
+          />
+        </Row>
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import type { ShiftPreset } from '@salver/core/api/routes/events';
 import type { ShiftPlan } from '@salver/core/rules/shiftPlan';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
@@ -7,13 +8,25 @@ import { useToday } from '@/hooks/useToday';
 import { useZoneNote } from '@/hooks/useZoneNote';
 import { PlanPreview } from '../shiftForm/PlanPreview';
 import { ShiftPlanSheet } from '../shiftForm/ShiftPlanSheet';
-import { getNewShiftValues, getPlanValues } from '../shiftForm/values';
+import {
+  createPresetPlan,
+  getNewShiftValues,
+  getPlanValues,
+  type ShiftFormValues,
+} from '../shiftForm/values';
 import { ShiftPlanCard } from './ShiftPlanCard';
+import { ShiftPresetChips } from './ShiftPresetChips';
 import type { EventFormValues } from './values';
 
 interface ShiftPlanListProps {
   form: UseFormReturn<EventFormValues>;
   savedShiftCount: number;
+}
+
+interface OpenSheet {
+  /** The index of the edited plan, or `plans.length` for a new one. */
+  index: number;
+  defaultValues: ShiftFormValues;
 }
 
 /** The shifts that saving the event will add, with a preview of the result. */
@@ -26,8 +39,8 @@ export function ShiftPlanList({ form, savedShiftCount }: ShiftPlanListProps): Re
     control: form.control,
     name: ['shifts', 'startDate', 'endDate', 'venue'],
   });
-  // An index of `plans.length` opens the sheet for a new plan.
-  const [openIndex, setOpenIndex] = useState<number>();
+  const [openSheet, setOpenSheet] = useState<OpenSheet>();
+  const lastPlan = plans.at(-1);
 
   function splicePlans(index: number, deleteCount: number, ...insertedPlans: ShiftPlan[]): void {
     const nextPlans = [...form.getValues('shifts')];
@@ -42,18 +55,30 @@ export function ShiftPlanList({ form, savedShiftCount }: ShiftPlanListProps): Re
     });
   }
 
-  function renderSheet(index: number): ReactNode {
+  function openNewPlan(values?: Partial<ShiftFormValues>): void {
+    const defaultValues = { ...getNewShiftValues({ from, to }, lastPlan), ...values };
+    setOpenSheet({ index: plans.length, defaultValues });
+  }
+
+  /** The first plan needs its times, and a custom one a headcount per day, so both open the sheet. */
+  function addPresetPlan(preset: ShiftPreset): void {
+    if (lastPlan && lastPlan.pattern !== 'custom') {
+      splicePlans(plans.length, 0, createPresetPlan(preset, lastPlan));
+    } else {
+      openNewPlan({ jobTitleId: preset.jobTitleId, requiredSkills: preset.requiredSkills });
+    }
+  }
+
+  function renderSheet({ index, defaultValues }: OpenSheet): ReactNode {
     const plan = plans[index];
     return (
       <ShiftPlanSheet
         title={t(plan ? 'events.shift.edit' : 'events.shift.new')}
         subtitle={venue ? getZoneNote(venue.timeZone, from || today) : undefined}
         submitLabel={t(plan ? 'common.apply' : 'common.add')}
-        defaultValues={
-          plan ? getPlanValues(plan, { from, to }) : getNewShiftValues({ from, to }, plans.at(-1))
-        }
+        defaultValues={defaultValues}
         onSubmit={(submittedPlan) => splicePlans(index, 1, submittedPlan)}
-        onClose={() => setOpenIndex(undefined)}
+        onClose={() => setOpenSheet(undefined)}
       />
     );
   }
@@ -71,18 +96,20 @@ export function ShiftPlanList({ form, savedShiftCount }: ShiftPlanListProps): Re
         <ShiftPlanCard
           key={index}
           plan={plan}
-          onEdit={() => setOpenIndex(index)}
+          onChange={(changedPlan) => splicePlans(index, 1, changedPlan)}
+          onEdit={() => setOpenSheet({ index, defaultValues: getPlanValues(plan, { from, to }) })}
           onRemove={() => removePlan(plan, index)}
         />
       ))}
+      <ShiftPresetChips onSelect={addPresetPlan} />
       <Button
         label={t('events.addShift')}
         icon="plus"
         variant="secondary"
-        onPress={() => setOpenIndex(plans.length)}
+        onPress={() => openNewPlan()}
       />
       <PlanPreview schedules={plans} />
-      {openIndex !== undefined && renderSheet(openIndex)}
+      {openSheet && renderSheet(openSheet)}
     </Section>
   );
 }

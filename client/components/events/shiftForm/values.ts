@@ -1,4 +1,4 @@
-import type { EditableShift } from '@salver/core/api/routes/events';
+import type { EditableShift, ShiftPreset } from '@salver/core/api/routes/events';
 import type { Reach, ShiftEdit } from '@salver/core/api/routes/shiftPlans';
 import type { Recurrence } from '@salver/core/rules/recurrence';
 import type { ShiftDay, ShiftPattern, ShiftPlan, ShiftTerms } from '@salver/core/rules/shiftPlan';
@@ -58,6 +58,23 @@ export function toShiftPlan(values: ShiftFormValues): ShiftPlan {
     case 'custom':
       return { ...terms, pattern, days };
   }
+}
+
+/** A plan for one person with the terms of `preset`, on the dates and times of `previousPlan`. */
+export function createPresetPlan(
+  { jobTitleId, requiredSkills }: ShiftPreset,
+  previousPlan: Exclude<ShiftPlan, { pattern: 'custom' }>,
+): ShiftPlan {
+  return {
+    ...previousPlan,
+    jobTitleId,
+    headcount: 1,
+    requiredSkills,
+    optionalSkills: [],
+    requiredLanguages: [],
+    unpaidBreakMin: 0,
+    hourlyRate: null,
+  };
 }
 
 const SHARED_FIELDS = [
