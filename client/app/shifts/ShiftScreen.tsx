@@ -7,8 +7,10 @@ export default function ShiftScreen(): ReactNode {
   const { shiftId } = useParams('Shift');
   const read = useShiftDetail(shiftId);
   const twoColumns = useLayout() !== 'phone';
+  // A phone's header is too narrow for these, so there the summary card shows them instead.
+  const headerShift = twoColumns ? read.data?.shift : undefined;
   return (
-    <Screen read={read}>
+    <Screen title={headerShift?.jobTitle} subtitle={headerShift?.eventName} read={read}>
       <ShiftView shiftId={shiftId} read={read} twoColumns={twoColumns} />
     </Screen>
   );

@@ -7,13 +7,13 @@ import { useText } from '@/hooks/useText';
 
 const MAX_EVENT_COUNT = 5;
 
-/** The next published events that are not fully booked. Renders nothing if there are none. */
+/** The next published events that have open slots. Renders nothing if there are none. */
 export function UnderstaffedEvents({ onSelect }: { onSelect(eventId: string): void }): ReactNode {
   const t = useText();
   const format = useFormat();
   const upcoming = useRead('GET /events', { query: { list: 'upcoming' } }).data?.events ?? [];
   const events = upcoming
-    .filter(({ status, accepted, headcount }) => status === 'published' && accepted < headcount)
+    .filter(({ status, hasOpenSlots }) => status === 'published' && hasOpenSlots)
     .slice(0, MAX_EVENT_COUNT);
   return (
     <Menu title={t('planner.understaffedEvents')}>

@@ -35,6 +35,7 @@ export function OrganiserShift({
       <ShiftSummaryCard
         shift={shift}
         venueName={venue.name}
+        hideTitle={twoColumns}
         tone={STATUS_TONES[getDisplayStatus(shift, now)]}
         badge={<ShiftStatusBadge shift={shift} />}
         lines={<ShiftRequirements shift={shift} />}

@@ -12,7 +12,7 @@ export function ScoreBars({ score }: { score: Score }): ReactNode {
   return (
     <Row gap={space.md} align="flex-start">
       {SCORE_PARTS.map((part) => (
-        <Stack key={part} gap={space.xs} grow>
+        <Stack key={part} gap={space.xs} style={styles.part}>
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {t(`shifts.score.${part}`)}
           </Text>
@@ -44,4 +44,8 @@ export function ScoreTotal({ score }: { score: Score }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ total: { minWidth: 44 } });
+const styles = StyleSheet.create({
+  // The parts are equally wide unless a label needs more room.
+  part: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
+  total: { minWidth: 44 },
+});

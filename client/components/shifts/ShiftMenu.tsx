@@ -53,7 +53,7 @@ export function ShiftMenu({ shift }: Pick<ShiftDetail, 'shift'>): ReactNode {
             onPress={() => openEventGroup(eventId)}
           />
         )}
-        {!shift.cancelled && (
+        {!shift.cancelled && !shift.closed && (
           <MenuRow
             icon="edit-2"
             tone="blue"

@@ -7,6 +7,8 @@ import { useShiftFormat } from './useShiftFormat';
 interface ShiftSummaryCardProps {
   shift: ShiftSummary;
   venueName: string;
+  /** Omits the job title and event, under a header that shows them. */
+  hideTitle?: boolean;
   tone: Tone;
   badge: ReactNode;
   /** Additional `InfoLine` elements. */
@@ -18,6 +20,7 @@ interface ShiftSummaryCardProps {
 export function ShiftSummaryCard({
   shift,
   venueName,
+  hideTitle,
   tone,
   badge,
   lines,
@@ -27,21 +30,26 @@ export function ShiftSummaryCard({
   const { formatTitle, formatTimes, formatDuration } = useShiftFormat();
   return (
     <Card stripe={tone} label={formatTitle(shift)}>
+      {!hideTitle && (
+        <Row align="flex-start">
+          <Stack gap={0} grow>
+            <Text variant="header" heading={2}>
+              {shift.jobTitle}
+            </Text>
+            <Text tone="muted">{shift.eventName}</Text>
+          </Stack>
+          {badge}
+        </Row>
+      )}
       <Row align="flex-start">
-        <Stack gap={0} grow>
-          <Text variant="header" heading={2}>
-            {shift.jobTitle}
-          </Text>
-          <Text tone="muted">{shift.eventName}</Text>
+        <Stack gap={space.sm} grow>
+          <InfoLine icon="calendar">{format.date(shift.date, 'long')}</InfoLine>
+          <InfoLine icon="clock">{joinParts(formatTimes(shift), formatDuration(shift))}</InfoLine>
+          <InfoLine icon="map-pin">{venueName}</InfoLine>
+          {lines}
         </Stack>
-        {badge}
+        {hideTitle && badge}
       </Row>
-      <Stack gap={space.sm}>
-        <InfoLine icon="calendar">{format.date(shift.date, 'long')}</InfoLine>
-        <InfoLine icon="clock">{joinParts(formatTimes(shift), formatDuration(shift))}</InfoLine>
-        <InfoLine icon="map-pin">{venueName}</InfoLine>
-        {lines}
-      </Stack>
       {children}
     </Card>
   );

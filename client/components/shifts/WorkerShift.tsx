@@ -70,6 +70,7 @@ export function WorkerShift({
       <ShiftSummaryCard
         shift={shift}
         venueName={venue.name}
+        hideTitle={twoColumns}
         tone={badge.tone}
         badge={<Badge {...badge} />}
         lines={<ShiftRequirements shift={shift} />}

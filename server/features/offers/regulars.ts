@@ -2,6 +2,8 @@ import { groupBy, unique } from '@salver/core/collections';
 import { eligibilityFor, type Obstacle } from '@salver/core/rules/eligibility';
 import { getStaffingBlocker, isOnCrew, unbookedSlots } from '@salver/core/rules/offers';
 import { scorerFor } from '@salver/core/rules/score';
+import { weekdayOf, type Weekday } from '@salver/core/rules/time';
+import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/sql';
 import type { AgencyScope } from '../../platform/scope';
 import { book } from './book';
@@ -10,8 +12,8 @@ import { commitmentTo, loadRoster } from './roster';
 import { tellWorkers } from './tell';
 import { loadVacancies, lockStaffing, restOfSeries, type Vacancy } from './vacancies';
 
-/** A regular has agreed to the series as it is, so only what concerns one date keeps them off. */
-const OF_THE_DAY: readonly Obstacle[] = [
+/** A regular has accepted the terms of the series, so only per-date obstacles exclude them. */
+const PER_DATE_OBSTACLES: readonly Obstacle[] = [
   'already_asked',
   'booked_elsewhere',
   'unavailable_date',
@@ -19,13 +21,14 @@ const OF_THE_DAY: readonly Obstacle[] = [
   'over_weekly_cap',
 ];
 
-/** Books those who accepted a whole series on the shifts that it has just gained. */
+/** Books the regulars of a series on its new shifts `shiftIds`, on the weekdays they accepted. */
 export async function bookRegulars(scope: AgencyScope, shiftIds: string[]): Promise<void> {
   await lockStaffing(scope);
   const regulars = await scope.db
     .selectFrom('assignments')
     .innerJoin('shifts', 'shifts.id', 'assignments.shiftId')
     .select(['shifts.seriesId', 'assignments.memberId'])
+    .select(sql<Weekday[]>`array_agg(distinct extract(dow from shifts.date)::int)`.as('weekdays'))
     .where('shifts.seriesId', 'in', (eb) =>
       eb.selectFrom('shifts').select('seriesId').where(isAnyOf('id', shiftIds)),
     )
@@ -36,7 +39,7 @@ export async function bookRegulars(scope: AgencyScope, shiftIds: string[]): Prom
     .execute();
   if (regulars.length === 0) return;
 
-  const bySeries = groupBy(regulars, (regular) => regular.seriesId);
+  const regularsBySeries = groupBy(regulars, (regular) => regular.seriesId);
   const shifts = (await loadVacancies(scope, shiftIds)).filter(
     (shift) => !getStaffingBlocker(shift, scope.now),
   );
@@ -46,10 +49,13 @@ export async function bookRegulars(scope: AgencyScope, shiftIds: string[]): Prom
   const placings: Placing[] = [];
   for (const shift of shifts) {
     const { obstaclesOf } = eligibilityFor(shift, scope.agency);
-    const free = (bySeries.get(shift.seriesId) ?? [])
+    const availableWorkers = (regularsBySeries.get(shift.seriesId) ?? [])
+      .filter(({ weekdays }) => weekdays.includes(weekdayOf(shift.date)))
       .flatMap(({ memberId }) => workers.get(memberId) ?? [])
-      .filter((worker) => !obstaclesOf(worker).some((name) => OF_THE_DAY.includes(name)));
-    for (const { worker, score } of free.slice(0, unbookedSlots(shift)).map(scorerFor(shift))) {
+      .filter((worker) => !obstaclesOf(worker).some((name) => PER_DATE_OBSTACLES.includes(name)));
+    for (const { worker, score } of availableWorkers
+      .slice(0, unbookedSlots(shift))
+      .map(scorerFor(shift))) {
       worker.commitments.push(commitmentTo(shift, true));
       placings.push({ shift, memberId: worker.id, score: score.total, withSeries: true });
     }
