@@ -11,7 +11,8 @@ function renderTimesheets({ row = TIMESHEET_ROW, replies, role } = {}) {
     role,
     replies: {
       'GET /timesheets/pending': { reviewCount: 0, cleanCount: 1, oldestDate: row.date },
-      'GET /timesheets': { rows: [row], counts, hours: 5, shift: null },
+      'GET /timesheets': { rows: [row], shift: null },
+      'GET /timesheets/totals': { counts, hours: 5 },
       'GET /timesheets/:assignmentId': buildRowDetail(row),
       ...replies,
     },

@@ -18,8 +18,10 @@ test('an 18:04 check-in that arrives three times, with a check-out at 23:02, pay
   await checkOut(worker, assignment);
   await approveRow(booking);
 
-  const timesheet = await agency.manager.call('GET /timesheets', { query: { shiftId: shift.id } });
-  expect(timesheet).toMatchObject({ hours: 5, rows: [{ late: false, approved: true }] });
+  const query = { shiftId: shift.id };
+  expect((await agency.manager.call('GET /timesheets/totals', { query })).hours).toBe(5);
+  const timesheet = await agency.manager.call('GET /timesheets', { query });
+  expect(timesheet).toMatchObject({ rows: [{ late: false, approved: true }] });
   const history = await worker.call('GET /history', { query: {} });
   expect(history.totals.approved).toBe('70.00');
 });

@@ -60,7 +60,8 @@ describe('claims', () => {
   test('a rejected claim is an absence with no hours', async () => {
     env.clock.set(rome('20:00'));
     await postAction('claim', { decision: 'rejected', reason: 'Not seen on site' });
-    expect(await fixture.listRows()).toMatchObject({ rows: [{ state: 'absent' }], hours: 0 });
+    expect(await fixture.listRows()).toMatchObject({ rows: [{ state: 'absent' }] });
+    expect((await fixture.getTotals()).hours).toBe(0);
   });
 
   test('the worker can check in at the venue after a rejection', async () => {
@@ -171,7 +172,8 @@ describe('a query on an absence', () => {
 
   test('gives a row with the scheduled times once accepted', async () => {
     await postAction('claim', { decision: 'accepted' });
-    expect(await fixture.listRows()).toMatchObject({ rows: [{ claim: 'accepted' }], hours: 5 });
+    expect(await fixture.listRows()).toMatchObject({ rows: [{ claim: 'accepted' }] });
+    expect((await fixture.getTotals()).hours).toBe(5);
   });
 
   test('stays in review once accepted, because its times are unconfirmed', async () => {

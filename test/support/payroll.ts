@@ -52,6 +52,7 @@ export async function createPayAgency(env, { agency: agencyValues, jobTitle: tit
     },
     createPeriod: (range) => createPayPeriod(manager, range),
     listRows: (query) => manager.call('GET /timesheets', { query: { ...MAY, ...query } }),
+    getTotals: (query) => manager.call('GET /timesheets/totals', { query: { ...MAY, ...query } }),
     getRow: ({ assignmentId }) =>
       manager.call('GET /timesheets/:assignmentId', { params: { assignmentId } }),
     approveRows: (rows) =>

@@ -1,4 +1,4 @@
-import type { TimesheetPage } from '@salver/core/api/routes/timesheets';
+import type { TimesheetTotals } from '@salver/core/api/routes/timesheets';
 import { MAX_TIMESHEET_ROWS } from '@salver/core/rules/timesheets';
 import { useState, type ReactNode } from 'react';
 import { WideToolbar } from '@/components/payroll/WideToolbar';
@@ -36,7 +36,7 @@ export default function TimesheetsScreen(): ReactNode {
   const isWide = useLayout() === 'wide';
   const [search, setSearch] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const { filter, state, filterKey, read, matchCount, loadMore } = useTimesheets(search);
+  const { filter, state, filterKey, read, loadMore } = useTimesheets(search);
   const [selection, setSelection] = useState({ filterKey, ids: new Set<string>() });
 
   const { rows = [], shift = null } = read.data ?? {};
@@ -52,7 +52,7 @@ export default function TimesheetsScreen(): ReactNode {
     setParams({ state: undefined, issue: undefined, eventId: undefined, jobTitleId: undefined });
   }
 
-  function renderFooter({ counts }: TimesheetPage): ReactNode {
+  function renderFooter({ counts }: TimesheetTotals): ReactNode {
     if (selectedRows.length > 0) {
       return <SelectionActions rows={selectedRows} onClear={() => selectRows([])} />;
     }
@@ -117,7 +117,7 @@ export default function TimesheetsScreen(): ReactNode {
       footer={canManage && read.data && renderFooter(read.data)}
     >
       <ReadView read={read}>
-        {(page) => (
+        {(totals) => (
           <>
             <RowList
               rows={rows}
@@ -125,10 +125,9 @@ export default function TimesheetsScreen(): ReactNode {
               onRowPress={(row) => setParams({ assignmentId: row.assignmentId })}
               onEndReached={loadMore}
               empty={emptyState}
-              header={<TimesheetSummary page={page} state={state} />}
+              header={<TimesheetSummary totals={totals} state={state} />}
               footer={
-                rows.length === MAX_TIMESHEET_ROWS &&
-                matchCount > rows.length && (
+                rows.length === MAX_TIMESHEET_ROWS && (
                   <Banner message={t('timesheets.truncated', { limit: rows.length })} />
                 )
               }

@@ -1,4 +1,4 @@
-import type { TimesheetFilter, TimesheetPage } from '@salver/core/api/routes/timesheets';
+import type { TimesheetFilter, TimesheetTotals } from '@salver/core/api/routes/timesheets';
 import { sumOf } from '@salver/core/collections';
 import { ROW_ISSUES, ROW_STATES, type RowState } from '@salver/core/rules/timesheets';
 import type { ReactNode } from 'react';
@@ -57,7 +57,7 @@ export function ScopeFilters({ filter }: { filter: TimesheetFilter }): ReactNode
 
 interface StateFilterProps {
   state: RowState | undefined;
-  counts: TimesheetPage['counts'];
+  counts: TimesheetTotals['counts'];
 }
 
 export function StateFilter({ state, counts }: StateFilterProps): ReactNode {

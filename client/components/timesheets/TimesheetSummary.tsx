@@ -1,4 +1,4 @@
-import type { TimesheetPage } from '@salver/core/api/routes/timesheets';
+import type { TimesheetTotals } from '@salver/core/api/routes/timesheets';
 import type { RowState } from '@salver/core/rules/timesheets';
 import type { ReactNode } from 'react';
 import { Row, Stack, StatStrip, Text, useLayout } from '@/components/ui';
@@ -7,13 +7,13 @@ import { useText } from '@/hooks/useText';
 import { StateFilter } from './TimesheetFilters';
 
 interface TimesheetSummaryProps {
-  page: TimesheetPage;
+  totals: TimesheetTotals;
   state: RowState | undefined;
 }
 
 /** The totals and the state filter. Above a table they share one line, as they do not scroll. */
 export function TimesheetSummary({
-  page: { counts, hours },
+  totals: { counts, hours },
   state,
 }: TimesheetSummaryProps): ReactNode {
   const t = useText();

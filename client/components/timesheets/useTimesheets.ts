@@ -1,5 +1,8 @@
-import type { TimesheetFilter, TimesheetPage } from '@salver/core/api/routes/timesheets';
-import { sumOf } from '@salver/core/collections';
+import type {
+  TimesheetFilter,
+  TimesheetPage,
+  TimesheetTotals,
+} from '@salver/core/api/routes/timesheets';
 import type { LocalDate } from '@salver/core/rules/time';
 import {
   getDefaultRange,
@@ -23,9 +26,8 @@ interface Timesheets {
   state: RowState | undefined;
   /** Changes whenever `filter` or `state` does. */
   filterKey: string;
-  read: Read<TimesheetPage>;
-  /** The number of rows that match `filter` and `state`, loaded or not. */
-  matchCount: number;
+  /** The totals cover every row that matches `filter`, regardless of `state`. */
+  read: Read<TimesheetPage & TimesheetTotals>;
   loadMore(): void;
 }
 
@@ -54,6 +56,19 @@ function useDefaultRange(isNeeded: boolean): void {
   }, [isNeeded, isLoaded, oldestDate, today, setParams]);
 }
 
+/** Has data only once both reads do, so that late totals do not push the rows down. */
+function mergeReads(page: Read<TimesheetPage>, totals: Read<TimesheetTotals>): Timesheets['read'] {
+  return {
+    data: page.data && totals.data && { ...page.data, ...totals.data },
+    readAt: page.readAt,
+    refusal: page.refusal ?? totals.refusal,
+    fetching: page.fetching || totals.fetching,
+    async reload() {
+      await Promise.all([page.reload(), totals.reload()]);
+    },
+  };
+}
+
 /** Reads the rows for the filter in the Timesheets screen's URL. */
 export function useTimesheets(search: string): Timesheets {
   const params = useParams('Timesheets');
@@ -72,22 +87,19 @@ export function useTimesheets(search: string): Timesheets {
   const filterKey = JSON.stringify([filter, state]);
   const [paging, setPaging] = useState({ filterKey, limit: TIMESHEET_PAGE_SIZE });
   const limit = paging.filterKey === filterKey ? paging.limit : TIMESHEET_PAGE_SIZE;
-  const isCacheable = !filter.search && limit === TIMESHEET_PAGE_SIZE;
-  const read = useRead(
+  const readOptions = { skip: !hasScope, holdPrevious: true, throttleMs: RELOAD_THROTTLE_MS };
+  const keep = filter.search ? 'never' : 'recent';
+  const pageRead = useRead(
     'GET /timesheets',
     { query: { ...filter, state, limit } },
-    {
-      skip: !hasScope,
-      holdPrevious: true,
-      keep: isCacheable ? 'recent' : 'never',
-      throttleMs: RELOAD_THROTTLE_MS,
-    },
+    { ...readOptions, keep: limit === TIMESHEET_PAGE_SIZE ? keep : 'never' },
   );
+  const totalsRead = useRead('GET /timesheets/totals', { query: filter }, { ...readOptions, keep });
 
-  const matchCount = sumOf(state ? [state] : ROW_STATES, (name) => read.data?.counts[name] ?? 0);
   function loadMore(): void {
-    if (read.fetching || read.refusal || limit >= matchCount) return;
+    const isPageFull = pageRead.data?.rows.length === limit;
+    if (pageRead.fetching || pageRead.refusal || !isPageFull) return;
     setPaging({ filterKey, limit: Math.min(2 * limit, MAX_TIMESHEET_ROWS) });
   }
-  return { filter, state, filterKey, read, matchCount, loadMore };
+  return { filter, state, filterKey, read: mergeReads(pageRead, totalsRead), loadMore };
 }

@@ -139,13 +139,16 @@ export type TimesheetQuery = z.infer<typeof timesheetQuery>;
 
 const timesheetPage = z.object({
   rows: z.array(timesheetRow),
-  /** `counts` and `hours` cover every row that matches the filter, regardless of `state`. */
-  counts: z.record(z.enum(ROW_STATES), z.number()),
-  hours: z.number(),
   /** Set if the filter has a `shiftId`. */
   shift: timesheetShift.nullable(),
 });
 export type TimesheetPage = z.infer<typeof timesheetPage>;
+
+const timesheetTotals = z.object({
+  counts: z.record(z.enum(ROW_STATES), z.number()),
+  hours: z.number(),
+});
+export type TimesheetTotals = z.infer<typeof timesheetTotals>;
 
 const approvalResult = z.object({
   approvedCount: z.number(),
@@ -178,6 +181,12 @@ export const timesheetRoutes = {
     access: 'organise',
     query: timesheetQuery,
     response: timesheetPage,
+  },
+  'GET /timesheets/totals': {
+    summary: 'The number of rows in each state, and their hours, for a shift or a date range',
+    access: 'organise',
+    query: timesheetFilter,
+    response: timesheetTotals,
   },
   'GET /timesheets/pending': {
     summary: 'The number of rows that await a decision, and the date of the oldest',

@@ -7,7 +7,7 @@ import type { AgencyScope } from '../../platform/scope';
 import { countPresence } from '../attendance/presenceCounts';
 import { shiftSummaries } from '../calendar/shiftSummaries';
 import { matchShifts } from '../reports/shiftFilter';
-import { getPendingSummary } from '../timesheets/listRows';
+import { getPendingSummary } from '../timesheets/totals';
 import { acceptedCount, selectActiveShifts } from './coverage';
 
 const LOOKAHEAD_DAYS = 7;

@@ -8,7 +8,7 @@ import { toIso } from '@salver/core/rules/time';
 import { getApprovalBlocker } from '@salver/core/rules/timesheets';
 import type { MemberScope } from '../../platform/scope';
 import { recordAudit } from '../audit/record';
-import { buildFilterCondition } from './listRows';
+import { buildFilterConditions } from './filter';
 import { rowState, selectRows } from './queries';
 import { buildAuditEntry, lockRows, notifyWorkers, updateRows } from './rowWrites';
 
@@ -43,10 +43,12 @@ export async function approveCleanRows(
   scope: MemberScope,
   filter: TimesheetFilter,
 ): Promise<ApprovalResult> {
+  const { shiftCondition, rowCondition } = await buildFilterConditions(scope, filter);
   const candidates = await selectRows(scope)
     .clearSelect()
     .select('assignments.id')
-    .where(await buildFilterCondition(scope, filter))
+    .where(shiftCondition)
+    .where(rowCondition)
     .where(rowState, '=', 'clean')
     .execute();
   const candidateIds = candidates.map(({ id }) => id);

@@ -4,12 +4,14 @@ import { approveCleanRows, approveSelectedRows, undoApprovals } from './approval
 import { moveVenuePinToClaim, settleClaim } from './claims';
 import { addRow, correctRow, endRowsAsScheduled } from './corrections';
 import { answerQuery, keepRowTimes } from './disputes';
-import { getPendingSummary, listRows, listStartedShifts } from './listRows';
+import { listRows, listStartedShifts } from './listRows';
 import { getRowDetail } from './rowDetail';
+import { getPendingSummary, getTotals } from './totals';
 
 export const timesheets: Feature = {
   routes: handle(timesheetRoutes, {
     'GET /timesheets': (scope, { query }) => listRows(scope, query),
+    'GET /timesheets/totals': (scope, { query }) => getTotals(scope, query),
     'GET /timesheets/pending': getPendingSummary,
     'GET /timesheets/shifts': async (scope, { query }) => ({
       shifts: await listStartedShifts(scope, query.date),

@@ -1,10 +1,11 @@
 import type { TimesheetRow, TimesheetShift } from '@salver/core/api/routes/timesheets';
-import { toIso } from '@salver/core/rules/time';
+import { toIso, type Instant } from '@salver/core/rules/time';
 import type { RowIssue, RowState } from '@salver/core/rules/timesheets';
-import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
+import { sql, type Nullable, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../platform/database/tables';
 import type { AgencyScope } from '../../platform/scope';
 import { onTheRoll } from '../attendance/records';
+import { isPublishedShift } from '../calendar/shiftSummaries';
 import { isLocked } from '../payroll/lock';
 
 type ShiftTable = 'shifts' | 'events' | 'venues' | 'jobTitles';
@@ -54,7 +55,6 @@ const joinShiftTables = ({ db }: AgencyScope) =>
     .innerJoin('events', 'events.id', 'shifts.eventId')
     .innerJoin('venues', 'venues.id', 'events.venueId')
     .innerJoin('jobTitles', 'jobTitles.id', 'shifts.jobTitleId')
-    .where('events.status', '<>', 'draft')
     .select([
       'shifts.id as shiftId',
       'events.name as eventName',
@@ -70,19 +70,18 @@ const joinShiftTables = ({ db }: AgencyScope) =>
 export const selectShifts = (
   scope: AgencyScope,
 ): SelectQueryBuilder<DB, ShiftTable, TimesheetShift> =>
-  joinShiftTables(scope).select('shifts.unpaidBreakMin as breakMin');
+  joinShiftTables(scope).where(isPublishedShift).select('shifts.unpaidBreakMin as breakMin');
 
-/** Selects every attendance, and every booking that ended or was replaced without one. */
+/** True for every attendance, and for every booking that ended or was replaced without one. */
+export const isTimesheetRow = (now: Instant): RawBuilder<boolean> => sql`(${onTheRoll}
+  and (attendances.id is not null or assignments.no_show or shifts.ends_at < ${toIso(now)}))`;
+
 export function selectRows(scope: AgencyScope): RowQuery {
   return joinShiftTables(scope)
     .innerJoin('assignments', 'assignments.shiftId', 'shifts.id')
     .innerJoin('members', 'members.id', 'assignments.memberId')
     .leftJoin('attendances', 'attendances.assignmentId', 'assignments.id')
-    .where(onTheRoll)
-    .where(
-      sql<boolean>`(attendances.id is not null or assignments.no_show
-        or shifts.ends_at < ${toIso(scope.now)})`,
-    )
+    .where(isTimesheetRow(scope.now))
     .select([
       'assignments.id as assignmentId',
       'assignments.memberId',
