@@ -34,6 +34,13 @@ test('earnings are split into issued, approved and awaiting approval', async () 
   });
 });
 
+test('a row approved in a reopened period counts as earned before it is reissued', async () => {
+  await period.finalize();
+  await period.reopen();
+  await fixture.recordWork({ date: '2027-05-08', end: '22:00' });
+  expect((await getHistory()).totals).toMatchObject({ issued: '70.00', approved: '56.00' });
+});
+
 test("the history holds only the caller's rows and payslips", async () => {
   const colleague = await fixture.agency.createWorker();
   await fixture.recordWork({ worker: colleague, end: '20:00' });

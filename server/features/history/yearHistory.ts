@@ -1,7 +1,7 @@
 import type { PayslipSummary, YearHistory } from '@salver/core/api/routes/history';
 import { sumOf, unique } from '@salver/core/collections';
 import { sumMoney, type Decimal } from '@salver/core/rules/money';
-import { isWithin, localDate, type LocalDate } from '@salver/core/rules/time';
+import { localDate, type LocalDate } from '@salver/core/rules/time';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/scope';
 import { isInForce } from '../payroll/payLines';
@@ -20,6 +20,17 @@ function listOwnPayslips({ db, member }: MemberScope): Promise<PayslipSummary[]>
     .where(isInForce)
     .orderBy('toDate', 'desc')
     .execute();
+}
+
+async function listIssuedShiftIds({ db, member }: MemberScope): Promise<Set<string>> {
+  const lines = await db
+    .selectFrom('payslips')
+    .innerJoin('payLines', 'payLines.payslipId', 'payslips.id')
+    .select('payLines.shiftId')
+    .where('payslips.memberId', '=', member.id)
+    .where(isInForce)
+    .execute();
+  return new Set(lines.map((line) => line.shiftId));
 }
 
 export async function getYearHistory(
@@ -50,9 +61,8 @@ export async function getYearHistory(
   const unapprovedLines = hasUnapprovedWork
     ? await loadUnapprovedPay(scope, range, { memberId: member.id })
     : [];
-  const unissuedLines = approvedLines.filter(
-    ({ date }) => !allPayslips.some((period) => isWithin(date, period)),
-  );
+  const issuedShiftIds = await listIssuedShiftIds(scope);
+  const unissuedLines = approvedLines.filter(({ shiftId }) => !issuedShiftIds.has(shiftId));
   const grossByShift = new Map(
     [...approvedLines, ...unapprovedLines].map((line) => [line.shiftId, line.gross]),
   );
