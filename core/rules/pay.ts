@@ -45,47 +45,59 @@ export interface PayTotals {
   total: Decimal;
 }
 
-type Measured = Omit<Pay, 'parts' | 'gross'>;
+function buildPart(kind: PartKind, hours: number, rate: Big, currency: string): PayPart {
+  return { kind, hours, rate: rate.toFixed(), amount: roundMoney(rate.times(hours), currency) };
+}
 
-function withAmounts(
-  measured: Measured,
-  multiplier: Decimal,
+function buildPay(
+  { hours, overtimeHours, hourlyRate, rateSource }: Omit<Pay, 'parts' | 'gross'>,
+  overtimeMultiplier: Decimal,
   premiums: PremiumHours[],
   currency: string,
 ): Pay {
-  const part = (kind: PartKind, hours: number, factor: Big.BigSource): PayPart => {
-    const rate = new Big(measured.hourlyRate).times(factor);
-    return { kind, hours, rate: rate.toFixed(), amount: roundMoney(rate.times(hours), currency) };
-  };
-  const parts = [
-    part('base', exactHours(measured.hours - measured.overtimeHours), 1),
-    part('overtime', measured.overtimeHours, multiplier),
-    ...premiums.map(({ kind, hours, percent }) =>
-      part(kind, hours, new Big(percent).times('0.01')),
-    ),
-  ].filter(({ hours }) => hours > 0);
+  const rate = new Big(hourlyRate);
+  const baseHours = exactHours(hours - overtimeHours);
+  const parts: PayPart[] = [];
+  if (baseHours > 0) parts.push(buildPart('base', baseHours, rate, currency));
+  if (overtimeHours > 0) {
+    parts.push(buildPart('overtime', overtimeHours, rate.times(overtimeMultiplier), currency));
+  }
+  for (const premium of premiums) {
+    const premiumRate = rate.times(premium.percent).times('0.01');
+    parts.push(buildPart(premium.kind, premium.hours, premiumRate, currency));
+  }
   const amounts = parts.map(({ amount }) => amount);
-  return { ...measured, parts, gross: sumMoney(amounts, currency) };
+  return {
+    hours,
+    overtimeHours,
+    hourlyRate,
+    rateSource,
+    parts,
+    gross: sumMoney(amounts, currency),
+  };
 }
 
-/** Prices work that follows `hoursBefore` on its day. Rows that measure the same share one `Pay`. */
-function pricer(book: RateBook): (work: Work, hoursBefore: number) => Pay {
-  const known = new Map<string, Pay>();
+/**
+ * Returns a function that prices `work` after `hoursBefore` paid hours on the same date.
+ * Results are cached, so rows with equal hours and rates share one `Pay`.
+ */
+function createPricer(book: RateBook): (work: Work, hoursBefore: number) => Pay {
+  const payCache = new Map<string, Pay>();
   return (work, hoursBefore) => {
     const { overtimeMultiplier, dailyHoursBeforeOvertime } = termsOf(book, work.jobTitleId);
     const { hourlyRate, rateSource } = rateFor(book, work);
     const hours = paidHours(work, work.breakMin);
-    const beyond = exactHours(hoursBefore + hours - dailyHoursBeforeOvertime);
-    const overtimeHours = Math.min(hours, Math.max(0, beyond));
+    const hoursOverThreshold = exactHours(hoursBefore + hours - dailyHoursBeforeOvertime);
+    const overtimeHours = Math.min(hours, Math.max(0, hoursOverThreshold));
     const premiums = book.premiumsOf(work, work.timeZone, hours);
 
-    let key = `${hours} ${overtimeHours} ${hourlyRate} ${rateSource} ${overtimeMultiplier}`;
-    for (const premium of premiums) key += ` ${premium.kind} ${premium.hours}`;
-    let pay = known.get(key);
+    let cacheKey = `${hours} ${overtimeHours} ${hourlyRate} ${rateSource} ${overtimeMultiplier}`;
+    for (const premium of premiums) cacheKey += ` ${premium.kind} ${premium.hours}`;
+    let pay = payCache.get(cacheKey);
     if (!pay) {
-      const measured = { hours, overtimeHours, hourlyRate, rateSource };
-      pay = withAmounts(measured, overtimeMultiplier, premiums, book.currency);
-      known.set(key, pay);
+      const quantities = { hours, overtimeHours, hourlyRate, rateSource };
+      pay = buildPay(quantities, overtimeMultiplier, premiums, book.currency);
+      payCache.set(cacheKey, pay);
     }
     return pay;
   };
@@ -99,7 +111,7 @@ export function priceWork<Row extends Work>(
   book: RateBook,
   rows: readonly Row[],
 ): { work: Row; pay: Pay }[] {
-  const price = pricer(book);
+  const price = createPricer(book);
   return [...groupBy(rows, (row) => row.memberId).values()].flatMap((own) => {
     const hoursOn = new Map<LocalDate, number>();
     return own
@@ -132,7 +144,16 @@ export function estimatePay(
 ): Pay {
   const { jobTitleId, date, timeZone, unpaidBreakMin: breakMin, hourlyRate: shiftRate } = shift;
   const work = { ...spanOf(shift), jobTitleId, date, timeZone, breakMin, shiftRate, memberId };
-  return pricer(book)(work, hoursBefore);
+  return createPricer(book)(work, hoursBefore);
+}
+
+function sumAdjustments(
+  adjustments: readonly { type: AdjustmentKind; amount: Decimal }[],
+  kind: AdjustmentKind,
+  currency: string,
+): Decimal {
+  const amounts = adjustments.filter(({ type }) => type === kind).map(({ amount }) => amount);
+  return sumMoney(amounts, currency);
 }
 
 /** Totals are sums of lines that are already rounded, so that every document agrees. */
@@ -141,19 +162,17 @@ export function payTotals(
   adjustments: readonly { type: AdjustmentKind; amount: Decimal }[],
   currency: string,
 ): PayTotals {
-  const sum = (amounts: Decimal[]): Decimal => sumMoney(amounts, currency);
-  const given = (kind: AdjustmentKind): Decimal =>
-    sum(adjustments.filter(({ type }) => type === kind).map(({ amount }) => amount));
-  const amounts = {
-    gross: sum(pays.map((pay) => pay.gross)),
-    bonuses: given('bonus'),
-    vouchers: given('voucher'),
-  };
+  const grossAmounts = pays.map((pay) => pay.gross);
+  const gross = sumMoney(grossAmounts, currency);
+  const bonuses = sumAdjustments(adjustments, 'bonus', currency);
+  const vouchers = sumAdjustments(adjustments, 'voucher', currency);
   return {
     hours: sumOf(pays, (pay) => pay.hours),
     overtimeHours: exactHours(sumOf(pays, (pay) => pay.overtimeHours)),
-    ...amounts,
-    total: sum(Object.values(amounts)),
+    gross,
+    bonuses,
+    vouchers,
+    total: sumMoney([gross, bonuses, vouchers], currency),
   };
 }
 

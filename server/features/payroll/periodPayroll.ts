@@ -6,7 +6,7 @@ import { payTotals } from '@salver/core/rules/pay';
 import type { AgencyScope } from '../../platform/scope';
 import { readPayTerms } from '../jobTitles/rateBook';
 import { readPeriod, type Period } from './periods';
-import { asPayrollLines } from './statements';
+import { buildPayrollLines } from './statements';
 import { countUnapproved } from './unpaidWork';
 import { currentPayslips, openPay } from './workerPay';
 
@@ -24,7 +24,7 @@ export async function periodPayroll(scope: AgencyScope, id: string): Promise<Per
     period.status === 'open'
       ? (await openPay(scope, period)).map((pay) => pay.figures)
       : await currentPayslips(scope, id);
-  const lines = await asPayrollLines(scope, figures);
+  const lines = await buildPayrollLines(scope, figures);
   const sum = (amountOf: (line: PayrollLine) => Decimal): Decimal =>
     sumMoney(lines.map(amountOf), currency);
   const total = sum((line) => line.total);

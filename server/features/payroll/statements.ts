@@ -25,8 +25,8 @@ import {
 
 const { compare } = new Intl.Collator();
 
-/** The figures with their workers' names, in the order of those names. */
-export async function asPayrollLines(
+/** Returns one line for each of `figures`, sorted by the worker's name. */
+export async function buildPayrollLines(
   { db, agency }: AgencyScope,
   figures: Figures[],
 ): Promise<PayrollLine[]> {
@@ -36,16 +36,27 @@ export async function asPayrollLines(
     .select(['id', 'name', 'payrollNumber', 'active'])
     .where(isAnyOf('id', memberIds))
     .execute();
-  const byId = new Map(members.map((member) => [member.id, member]));
-  return figures
-    .map((each) => ({
-      ...each,
-      member: found(byId.get(each.memberId)),
-      payslipId: each.id,
-      replaced: each.replacedAt !== null,
-      payable: subtractMoney(each.total, each.alreadyPaid, agency.currency),
-    }))
-    .sort((a, b) => compare(a.member.name, b.member.name) || compare(a.memberId, b.memberId));
+  const memberById = new Map(members.map((member) => [member.id, member]));
+  // Lists the fields because object spread is several times slower, and this runs for every worker.
+  const lines = figures.map((payslip) => ({
+    member: found(memberById.get(payslip.memberId)),
+    payslipId: payslip.id,
+    revision: payslip.revision,
+    hours: payslip.hours,
+    overtimeHours: payslip.overtimeHours,
+    gross: payslip.gross,
+    bonuses: payslip.bonuses,
+    vouchers: payslip.vouchers,
+    total: payslip.total,
+    alreadyPaid: payslip.alreadyPaid,
+    payable: subtractMoney(payslip.total, payslip.alreadyPaid, agency.currency),
+    issuedAt: payslip.issuedAt,
+    replaced: payslip.replacedAt !== null,
+    paidOn: payslip.paidOn,
+  }));
+  return lines.sort(
+    (a, b) => compare(a.member.name, b.member.name) || compare(a.member.id, b.member.id),
+  );
 }
 
 async function withStoredLines(scope: AgencyScope, payslips: Payslip[]): Promise<WorkerPay[]> {
@@ -75,7 +86,7 @@ async function asStatements(
   const payOf = new Map(pay.map((each) => [each.figures.memberId, each]));
   const allFigures = pay.map(({ figures }) => figures);
 
-  return (await asPayrollLines(scope, allFigures)).map((payrollLine) => {
+  return (await buildPayrollLines(scope, allFigures)).map((payrollLine) => {
     const { figures, lines } = found(payOf.get(payrollLine.member.id));
     const shifts = lines.map((line) =>
       Object.assign(line, {
@@ -132,5 +143,5 @@ export async function withRevisions(
     .orderBy('revision', 'desc')
     .execute();
   const others = issued.filter(({ id }) => id !== statement.payslipId);
-  return { ...statement, revisions: await asPayrollLines(scope, others) };
+  return { ...statement, revisions: await buildPayrollLines(scope, others) };
 }
