@@ -17,19 +17,6 @@ jest.mock(
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 
-// The store notifies components on the next frame, which can fall between two `act` scopes.
-jest.mock('@reduxjs/toolkit', () => {
-  const toolkit = jest.requireActual('@reduxjs/toolkit');
-  const { act } = jest.requireActual('@testing-library/react-native');
-  const queueNotification = (notify) => requestAnimationFrame(() => act(notify));
-  const enhancers = (getDefaults) =>
-    getDefaults({ autoBatch: { type: 'callback', queueNotification } });
-  return {
-    ...toolkit,
-    configureStore: (options) => toolkit.configureStore({ ...options, enhancers }),
-  };
-});
-
 jest.mock('expo-localization', () => {
   const locales = [
     { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' },
