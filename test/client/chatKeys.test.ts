@@ -134,6 +134,21 @@ describe('a new member', () => {
     await waitUntil(() => nina.getTexts(groupId)).toEqual(['Briefing', 'Luca is ill']);
   });
 
+  test.each(['before', 'after'])(
+    'who joins %s the only organiser starts afresh has no locked messages',
+    async (order) => {
+      const { agency, marta, groupId, addMember } = await setUpGroup(env);
+      const worker = await agency.createWorker({ name: 'Nina Russo' });
+      await marta.sendTexts(groupId, 'Briefing');
+      if (order === 'before') await addMember(worker);
+      await marta.chat.identity.resetKey();
+      if (order === 'after') await addMember(worker);
+      const { conversations } = await worker.call('GET /conversations');
+      expect(conversations).toMatchObject([{ unreadCount: 0 }]);
+      expect(await listStoredMessages(worker, groupId)).toEqual([]);
+    },
+  );
+
   test('who is an organiser reads a direct message sent before they had a key pair', async () => {
     const { agency, wanda } = await setUpGroup(env);
     const coordinator = await agency.createCoordinator();

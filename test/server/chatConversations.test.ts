@@ -107,7 +107,7 @@ describe('an event group', () => {
 describe('a direct conversation', () => {
   test('is offered to a worker with organisers only', async () => {
     const { contacts } = await wanda.call('GET /chat/contacts');
-    expect(contacts).toEqual([{ id: manager.id, name: 'Marta Moretti', role: 'manager' }]);
+    expect(contacts).toEqual([{ id: manager.id, name: 'Marta Moretti', role: 'manager', homeArea: '' }]);
   });
 
   test('is refused between two workers', async () => {

@@ -9,6 +9,7 @@ import {
   Checkbox,
   EmptyState,
   FormText,
+  joinParts,
   List,
   ReadView,
   SearchField,
@@ -123,10 +124,10 @@ export function GroupFormSheet({ group, onSaved, onClose }: GroupFormSheetProps)
               ...contacts.filter(({ id }) => !initialIds.has(id)),
             ].filter(({ name }) => matchesSearch(name, search))}
             keyOf={(contact) => contact.id}
-            renderItem={({ id, name, role }) => (
+            renderItem={({ id, name, role, homeArea }) => (
               <Checkbox
                 label={name}
-                hint={role === 'worker' ? undefined : t(`common.roles.${role}`)}
+                hint={joinParts(t(`common.roles.${role}`), homeArea)}
                 value={selectedIds.includes(id)}
                 onChange={() => selection.onChange(toggled(selectedIds, id))}
               />

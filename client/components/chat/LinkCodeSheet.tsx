@@ -36,7 +36,7 @@ export function LinkCodeSheet({ code, onClose }: LinkCodeSheetProps): ReactNode 
 
   const handleExpiry = useEffectEvent(() => {
     onClose();
-    toast(t('chat.devices.codeExpired'));
+    toast(t('chat.devices.codeExpired'), { tone: 'amber' });
   });
   useEffect(() => {
     const timer = setTimeout(() => handleExpiry(), LINK_CODE_TTL);

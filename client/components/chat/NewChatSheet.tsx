@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import {
   Button,
   EmptyState,
+  joinParts,
   List,
   MenuRow,
   ReadView,
@@ -70,11 +71,11 @@ export function NewChatSheet({ onOpen, onClose }: NewChatSheetProps): ReactNode 
             divided
             items={contacts.filter(({ name }) => matchesSearch(name, search))}
             keyOf={(contact) => contact.id}
-            renderItem={({ id, name, role }) => (
+            renderItem={({ id, name, role, homeArea }) => (
               <MenuRow
                 leading={<MemberAvatar memberId={id} name={name} />}
                 title={name}
-                hint={t(`common.roles.${role}`)}
+                hint={joinParts(t(`common.roles.${role}`), homeArea)}
                 onPress={() => openDirect(id)}
               />
             )}

@@ -56,7 +56,10 @@ export const storedMessage = outgoingMessage.extend({
 });
 export type StoredMessage = z.infer<typeof storedMessage>;
 
-export const chatContact = personRef.extend({ role: z.enum(ROLES) });
+const chatMember = personRef.extend({ role: z.enum(ROLES) });
+
+/** `homeArea` distinguishes workers with the same name. It is empty for an organiser. */
+export const chatContact = chatMember.extend({ homeArea: z.string() });
 export type ChatContact = z.infer<typeof chatContact>;
 
 const conversationInfo = z.object({
@@ -85,7 +88,7 @@ export const conversationDetail = conversationInfo.extend({
   /** True for a direct conversation whose members may no longer message each other. */
   readOnly: z.boolean(),
   members: z.array(
-    chatContact.extend({ publicKey: z.string().nullable(), readPosition: z.number() }),
+    chatMember.extend({ publicKey: z.string().nullable(), readPosition: z.number() }),
   ),
 });
 export type ConversationDetail = z.infer<typeof conversationDetail>;

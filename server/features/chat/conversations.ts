@@ -25,7 +25,11 @@ function selectContacts({ db, member }: MemberScope) {
 }
 
 export const listContacts = (scope: MemberScope): Promise<ChatContact[]> =>
-  selectContacts(scope).where('accountId', 'is not', null).orderBy('name').execute();
+  selectContacts(scope)
+    .select(sql<string>`case when role = 'worker' then home_area else '' end`.as('homeArea'))
+    .where('accountId', 'is not', null)
+    .orderBy('foldedName')
+    .execute();
 
 async function requireContacts(scope: MemberScope, memberIds: readonly string[]): Promise<void> {
   const contacts = await selectContacts(scope).where(isAnyOf('id', memberIds)).execute();

@@ -6,6 +6,7 @@ import type { MemberScope } from '../../platform/scope';
 import { deleteDeviceLink } from './deviceLinks';
 import { deactivateKeys } from './membership';
 import { emitChatChanged } from './queries';
+import { deleteUnobtainableKeys } from './unobtainableKeys';
 
 export async function getPublicKey({ db, member }: MemberScope): Promise<string | null> {
   const row = await db
@@ -31,6 +32,7 @@ async function revokeConversationKeys(scope: MemberScope): Promise<void> {
     .where('memberId', '=', member.id)
     .where(isAnyOf('conversationId', conversationIds))
     .execute();
+  await deleteUnobtainableKeys(scope, conversationIds);
   // Messages that can no longer be decrypted must not count as unread.
   await sql`
     update conversation_members set read_position = last_position

@@ -2,6 +2,7 @@ import { unique } from '@salver/core/collections';
 import { NEW_MEMBER_KEY_VERSIONS } from '@salver/core/rules/chat';
 import { sql, type RawBuilder } from 'kysely';
 import type { AgencyScope } from '../../platform/scope';
+import { deleteUnobtainableKeys } from './unobtainableKeys';
 
 /** A query with two columns: a conversation id and a member id. */
 export type MembershipQuery = RawBuilder<unknown>;
@@ -31,13 +32,16 @@ export async function deactivateKeys(
 }
 
 /** A separate statement from the join, so that it sees a key version which the join waited for. */
-async function insertPendingKeys({ db }: AgencyScope, added: Membership[]): Promise<void> {
-  await sql`
+async function insertPendingKeys(scope: AgencyScope, added: Membership[]): Promise<void> {
+  const { rows } = await sql<{ conversationId: string }>`
     insert into conversation_keys (conversation_id, member_id, version)
     select conversation_id, member_id,
       generate_series(greatest(1, key_version - ${NEW_MEMBER_KEY_VERSIONS} + 1), key_version)
     from (${toMembershipQuery(added)}) added (conversation_id, member_id)
-    join conversations on id = conversation_id`.execute(db);
+    join conversations on id = conversation_id
+    returning conversation_id`.execute(scope.db);
+  const conversationIds = unique(rows.map(({ conversationId }) => conversationId));
+  if (conversationIds.length > 0) await deleteUnobtainableKeys(scope, conversationIds);
 }
 
 async function deleteMemberships(scope: AgencyScope, removed: Membership[]): Promise<void> {
@@ -47,6 +51,7 @@ async function deleteMemberships(scope: AgencyScope, removed: Membership[]): Pro
   await sql`
     delete from conversation_members
     where (conversation_id, member_id) in (${toMembershipQuery(removed)})`.execute(scope.db);
+  await deleteUnobtainableKeys(scope, conversationIds);
 }
 
 /** Every membership change goes through this function, which keeps the keys consistent with it. */

@@ -1,5 +1,6 @@
 import type { ReviewFlag } from '@salver/core/rules/attendanceFlags';
 import { sql } from 'kysely';
+import { isPublishedShift } from '../../calendar/shiftSummaries';
 import {
   createSheet,
   formatPosition,
@@ -172,7 +173,7 @@ const plans: ExportSection = {
       .innerJoin('events', 'events.id', 'shifts.eventId')
       .innerJoin('venues', 'venues.id', 'events.venueId')
       .select(['events.name as eventName', 'venues.timeZone', 'startsAt', 'endsAt'])
-      .where('events.status', '<>', 'draft')
+      .where(isPublishedShift)
       .where(
         sql<boolean>`shifts.id in (
           select (entry ->> 'shiftId')::uuid from plans, jsonb_array_elements(entries) as entry
