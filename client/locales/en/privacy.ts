@@ -46,7 +46,7 @@ export const privacy = {
     request: 'Request deletion',
     requestQuestion: 'Leave {{agency}} and delete your data?',
     requestWarning:
-      'Your future shifts are freed now. Download your data and payslips first: erasure cannot be undone.',
+      'Your future shifts are freed now. Download your data, messages and payslips first: erasure cannot be undone.',
     openRoles: 'Choose a manager',
     pendingTitle: 'Deletion requested on {{date}}',
     pendingMessage: 'The data is erased when a manager confirms, or else on {{date}}.',

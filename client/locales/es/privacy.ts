@@ -48,7 +48,7 @@ export const privacy: typeof en = {
     request: 'Solicitar la eliminación',
     requestQuestion: '¿Dejar {{agency}} y eliminar tus datos?',
     requestWarning:
-      'Tus turnos futuros quedan libres ya. Descarga antes tus datos y nóminas: el borrado no se puede deshacer.',
+      'Tus turnos futuros quedan libres ya. Descarga antes tus datos, mensajes y nóminas: el borrado no se puede deshacer.',
     openRoles: 'Elegir un gerente',
     pendingTitle: 'Eliminación solicitada el {{date}}',
     pendingMessage: 'Los datos se borran cuando un gerente lo confirme o, si no, el {{date}}.',

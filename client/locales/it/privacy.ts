@@ -48,7 +48,7 @@ export const privacy: typeof en = {
     request: 'Richiedi la cancellazione',
     requestQuestion: 'Lasciare {{agency}} e cancellare i tuoi dati?',
     requestWarning:
-      'I tuoi turni futuri vengono liberati subito. Scarica prima dati e cedolini: la cancellazione è definitiva.',
+      'I tuoi turni futuri vengono liberati subito. Scarica prima dati, messaggi e cedolini: la cancellazione è definitiva.',
     openRoles: 'Scegli un responsabile',
     pendingTitle: 'Cancellazione richiesta il {{date}}',
     pendingMessage:

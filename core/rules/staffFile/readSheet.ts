@@ -29,12 +29,16 @@ interface Line {
   values: string[];
 }
 
-const listLines = (cells: readonly string[][]): Line[] =>
-  cells
-    .flatMap((values, index) =>
-      values.some(Boolean) ? { row: index + 1, values: values.map(tidy) } : [],
-    )
+function listLines(cells: readonly string[][]): Line[] {
+  const lines = cells
+    .map((values, index) => ({ row: index + 1, values }))
+    .filter(({ values }) => values.some(Boolean));
+  // A sheet far over the limit is refused before the cost of cleaning its cells.
+  if (lines.length > 2 * STAFF_FILE_LIMITS.rows) throw tooManyCells();
+  return lines
+    .map(({ row, values }) => ({ row, values: values.map(tidy) }))
     .filter(({ values }) => !values.every(isBlank));
+}
 
 /** In a list column, a heading other than "Skills" or "Languages" names one skill or language. */
 function getTickValue({ field, heading }: StaffColumn): string | undefined {

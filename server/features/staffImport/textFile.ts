@@ -6,6 +6,7 @@ import Papa from 'papaparse';
 /** Blank lines included. */
 const MAX_LINE_COUNT = 100_000;
 
+const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 /** In order of preference. The comma is last, since headings contain it: "Cognome, nome". */
 const DELIMITERS = ['\t', ';', '|', ','];
 
@@ -25,7 +26,8 @@ function selectDelimiter(text: string): string {
 export function parseCsv(content: string): string[][] {
   const normalized = content.replace(/\r\n?/g, '\n');
   const text = normalized.replace(SEPARATOR_LINE, '');
-  const delimiter = SEPARATOR_LINE.exec(normalized)?.[1] ?? selectDelimiter(text);
+  const delimiter =
+    SEPARATOR_LINE.exec(normalized)?.[1] ?? selectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH));
 
   const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_LINE_COUNT });
   if (text.includes('\0') && scoreSheet(data) === 0) throw new Refusal('unreadable_file');
