@@ -1,5 +1,6 @@
 import { presenceOf, PRESENCES, type Presence } from '@salver/core/rules/presence';
 import type { DateRange, LocalDate } from '@salver/core/rules/time';
+import { sql } from 'kysely';
 import type { AgencyScope } from '../../platform/scope';
 import { isPublishedShift } from '../calendar/shiftSummaries';
 import { onTheRoll } from './records';
@@ -21,26 +22,38 @@ export async function countPresence(
   { range, eventId, memberId }: PresenceFilter,
 ): Promise<{ total: PresenceCounts; byDate: Map<LocalDate, PresenceCounts> }> {
   // The rule reads only these columns, so bookings with equal values are counted together.
-  const columns = [
-    'shifts.date',
-    'shifts.startsAt',
-    'shifts.endsAt',
-    'noShow',
-    'late',
-    'claim',
-  ] as const;
+  const bookingColumns = ['noShow', 'late', 'claim'] as const;
+  const columns = ['shifts.date', 'shifts.startsAt', 'shifts.endsAt', ...bookingColumns] as const;
+  // The lateral join looks attendances up once for each shift, not once for each assignment.
   let query = db
     .selectFrom('shifts')
-    .innerJoin('assignments', 'assignments.shiftId', 'shifts.id')
-    .leftJoin('attendances', 'attendances.assignmentId', 'assignments.id')
-    .select(columns)
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where(onTheRoll)
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('assignments')
+        .leftJoin('attendances', (join) =>
+          join
+            .onRef('attendances.shiftId', '=', 'shifts.id')
+            .onRef('attendances.assignmentId', '=', 'assignments.id'),
+        )
+        .select([...bookingColumns, sql<number>`count(*)`.as('bookingCount')])
+        .whereRef('assignments.shiftId', '=', 'shifts.id')
+        .where((eb) => eb.and({ 'assignments.memberId': memberId }))
+        .where(onTheRoll)
+        .groupBy(bookingColumns)
+        .as('bookings'),
+    )
+    .select([...columns, sql<number>`sum(booking_count)::bigint`.as('count')])
     .where(isPublishedShift)
     .groupBy(columns);
   if (range) query = query.where((eb) => eb.between('shifts.date', range.from, range.to));
   if (eventId) query = query.where('shifts.eventId', '=', eventId);
-  if (memberId) query = query.where('assignments.memberId', '=', memberId);
+  if (memberId) {
+    const shiftIds = db
+      .selectFrom('assignments')
+      .select('shiftId')
+      .where('memberId', '=', memberId);
+    query = query.where('shifts.id', 'in', shiftIds);
+  }
 
   const total = createEmptyCounts();
   const byDate = new Map<LocalDate, PresenceCounts>();
