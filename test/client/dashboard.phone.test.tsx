@@ -22,7 +22,7 @@ const renderDashboard = (days) =>
 
 const findCostChart = () => screen.findByRole('slider', { name: 'Cost over time' });
 
-test('coverage is accepted places as a percentage of headcount', async () => {
+test('coverage is accepted slots as a percentage of headcount', async () => {
   await renderDashboard(DAYS);
   expect(within(await screen.findByLabelText('Coverage')).getByText('75%')).toBeOnTheScreen();
 });

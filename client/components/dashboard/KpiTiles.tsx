@@ -38,7 +38,7 @@ export function KpiTiles({ dashboard: { totals, today } }: { dashboard: Dashboar
   const format = useFormat();
   const formatMoney = useMoney();
   const coverage = getCoverageRatio(totals);
-  const places = {
+  const slotCounts = {
     accepted: format.number(totals.accepted),
     headcount: format.number(totals.headcount),
   };
@@ -55,7 +55,7 @@ export function KpiTiles({ dashboard: { totals, today } }: { dashboard: Dashboar
         <KpiTile
           label={t('dashboard.coverage')}
           value={format.percent(coverage)}
-          caption={t('dashboard.placesFilled', places)}
+          caption={t('dashboard.slotsFilled', slotCounts)}
           tone={STATUS_TONES[getCoverage(totals)]}
         />
       )}

@@ -3,7 +3,7 @@ export const dashboard = {
   hint: 'Coverage, cost and attendance',
   openReports: 'Open these dates in Reports',
   coverage: 'Coverage',
-  placesFilled: '{{accepted}} of {{headcount}} places filled',
+  slotsFilled: '{{accepted}} of {{headcount}} slots filled',
   noShifts: 'No shifts on these dates',
   totalCost: 'Total cost',
   approvedPay: 'Approved pay, before tax',
@@ -15,7 +15,7 @@ export const dashboard = {
   notArrivedCount: 'Not arrived yet: {{count}}',
   charts: {
     cost: 'Cost over time',
-    coverage: 'Places',
+    coverage: 'Slots',
     attendance: 'Attendance',
     jobTitles: 'Approved work by job title',
   },
@@ -49,8 +49,8 @@ export const dashboard = {
     clean_other: '{{count}} rows ready to approve',
     unfilled_one: '{{count}} unfilled shift',
     unfilled_other: '{{count}} unfilled shifts',
-    unfilledHint_one: '{{count}} place in the next 7 days',
-    unfilledHint_other: '{{count}} places in the next 7 days',
+    unfilledHint_one: '{{count}} slot in the next 7 days',
+    unfilledHint_other: '{{count}} slots in the next 7 days',
     needed: '{{count}} to fill',
   },
 };

@@ -5,7 +5,7 @@ export const dashboard: typeof en = {
   hint: 'Cobertura, coste y asistencia',
   openReports: 'Abrir estas fechas en Informes',
   coverage: 'Cobertura',
-  placesFilled: '{{accepted}} de {{headcount}} plazas cubiertas',
+  slotsFilled: '{{accepted}} de {{headcount}} plazas cubiertas',
   noShifts: 'No hay turnos en estas fechas',
   totalCost: 'Coste total',
   approvedPay: 'Pago aprobado, en bruto',

@@ -5,7 +5,7 @@ export const dashboard: typeof en = {
   hint: 'Copertura, costi e presenze',
   openReports: 'Apri queste date nei Report',
   coverage: 'Copertura',
-  placesFilled: '{{accepted}} posti coperti su {{headcount}}',
+  slotsFilled: '{{accepted}} posti coperti su {{headcount}}',
   noShifts: 'Nessun turno in queste date',
   totalCost: 'Costo totale',
   approvedPay: 'Paghe approvate, al lordo',
