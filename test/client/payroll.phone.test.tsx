@@ -41,6 +41,21 @@ test('finalizing sends the total that the manager saw', async () => {
   expect(finalize.mock.calls[0][0].body).toEqual({ leaveUnapproved: true, expectedTotal: '51.43' });
 });
 
+test('marking an overpaid period paid says that the money was recovered', async () => {
+  await renderPayrollWithUnapprovedRow({
+    'GET /pay-periods/:periodId': {
+      period: { ...PAY_PERIOD, status: 'finalized', paidOn: '2027-05-01' },
+      lines: [PAY_STATEMENT],
+      totals: { ...PAY_TOTALS, paid: '72.43', due: '-21.00' },
+      unapprovedRows: 1,
+    },
+  });
+
+  await pressButton('Mark paid');
+
+  expect(await screen.findByText(/recovered an overpayment of €21\.00/)).toBeOnTheScreen();
+});
+
 test('a payslip shows 4.25 hours at 12.10 as 51.43', async () => {
   await renderApp('Payslip', {
     role: 'worker',

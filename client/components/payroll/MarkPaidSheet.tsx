@@ -20,6 +20,8 @@ export function MarkPaidSheet({ payroll, onClose }: MarkPaidSheetProps): ReactNo
   const send = useSend();
   const toast = useToast();
   const today = useToday();
+  const isOverpaid = Number(payroll.totals.due) < 0;
+  const amount = formatMoney(payroll.totals.due.replace('-', ''));
   const form = useForm({ defaultValues: { paidOn: today } });
   const save = useSubmit(form, async (body) => {
     const params = { periodId: payroll.period.id };
@@ -36,7 +38,9 @@ export function MarkPaidSheet({ payroll, onClose }: MarkPaidSheetProps): ReactNo
       footer={<Button label={t('payroll.markPaid.action')} onPress={save.run} busy={save.busy} />}
     >
       <Text tone="soft">
-        {t('payroll.markPaid.message', { amount: formatMoney(payroll.totals.due) })}
+        {t(isOverpaid ? 'payroll.markPaid.overpaidMessage' : 'payroll.markPaid.message', {
+          amount,
+        })}
       </Text>
       <FormDate
         control={form.control}

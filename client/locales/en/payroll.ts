@@ -132,6 +132,8 @@ export const payroll = {
     toast: 'Period finalized. Workers can see their payslips.',
   },
   markPaid: {
+    overpaidMessage:
+      'This records that you recovered an overpayment of {{amount}}, and gives a new receipt to each worker whose pay changed. Salver does not move money.',
     action: 'Mark paid',
     date: 'Date of payment',
     message:

@@ -134,6 +134,8 @@ export const payroll: typeof en = {
     toast: 'Periodo cerrado. Los trabajadores ya ven sus nóminas.',
   },
   markPaid: {
+    overpaidMessage:
+      'Registra que has recuperado {{amount}} pagados de más y da un nuevo recibo a cada persona cuya paga ha cambiado. Salver no transfiere dinero.',
     action: 'Marcar como pagado',
     date: 'Fecha de pago',
     message:

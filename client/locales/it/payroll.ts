@@ -136,6 +136,8 @@ export const payroll: typeof en = {
     toast: 'Periodo chiuso. I lavoratori possono vedere i cedolini.',
   },
   markPaid: {
+    overpaidMessage:
+      'Registra che hai recuperato {{amount}} pagati in più e dà una nuova ricevuta a chi ha avuto una correzione della paga. Salver non trasferisce denaro.',
     action: 'Segna come pagato',
     date: 'Data del pagamento',
     message:
