@@ -68,7 +68,6 @@ export function SelectionActions({ rows, onClear }: SelectionActionsProps): Reac
   const confirm = useConfirm();
   const askReason = useAskReason();
   const showResult = useApprovalToast();
-  const approvedRows = rows.filter((row) => row.approved);
   const unapprovedRows = rows.filter((row) => !row.approved);
   const autoClosedRows = unapprovedRows.filter(canEndAsScheduled);
 
@@ -103,12 +102,12 @@ export function SelectionActions({ rows, onClear }: SelectionActionsProps): Reac
 
   const undoApproval = useAction(async () => {
     const isConfirmed = await confirm({
-      title: t('timesheets.bulk.undoTitle', { count: approvedRows.length }),
+      title: t('timesheets.bulk.undoTitle', { count: rows.length }),
       message: t('timesheets.bulk.undoMessage'),
       action: t('timesheets.undoApproval'),
     });
     if (!isConfirmed) return;
-    const body = { assignmentIds: getIds(approvedRows) };
+    const body = { assignmentIds: getIds(rows) };
     await send('POST /timesheets/undo-approval', { body }, BULK_REQUEST);
     toast(t('timesheets.actions.approval_undone'));
     onClear();
@@ -117,9 +116,9 @@ export function SelectionActions({ rows, onClear }: SelectionActionsProps): Reac
   return (
     <ButtonBar>
       <Button label={t('timesheets.bulk.deselect')} variant="text" onPress={onClear} />
-      {approvedRows.length > 0 && (
+      {unapprovedRows.length === 0 && (
         <Button
-          label={t('timesheets.bulk.undo', { count: approvedRows.length })}
+          label={t('timesheets.bulk.undo', { count: rows.length })}
           variant="secondary"
           onPress={undoApproval.run}
           busy={undoApproval.busy}
