@@ -22,7 +22,6 @@ import { useNavigate } from '@/hooks/useNavigate';
 import { useRead } from '@/hooks/useRead';
 import { useText } from '@/hooks/useText';
 import { ReportSummary } from './ReportSummary';
-import { useRowLimit } from './useRowLimit';
 
 interface ClientStatementViewProps {
   clientId: string;
@@ -35,11 +34,10 @@ export function ClientStatementView({ clientId, filter }: ClientStatementViewPro
   const formatMoney = useMoney();
   const navigate = useNavigate();
   const isWide = useLayout() === 'wide';
-  const { limit, loadMore } = useRowLimit();
   const [editedTitle, setEditedTitle] = useState<{ id: string; name: string }>();
   const read = useRead(
     'GET /clients/:clientId/statement',
-    { params: { clientId }, query: { ...filter, limit } },
+    { params: { clientId }, query: filter },
     { holdPrevious: true, throttleMs: 1000 },
   );
 
@@ -78,11 +76,10 @@ export function ClientStatementView({ clientId, filter }: ClientStatementViewPro
   return (
     <>
       <ReadView read={read}>
-        {({ lines, lineCount, totals, unratedJobTitles, unapprovedRowCount }) => {
+        {({ lines, totals, unratedJobTitles, unapprovedRowCount }) => {
           const listProps = {
             items: lines,
             keyOf: (line: StatementLine) => line.shiftId,
-            onEndReached: () => loadMore(lines.length, lineCount),
             header: (
               <>
                 <ReportSummary {...{ totals, unapprovedRowCount, filter }} />

@@ -1,9 +1,9 @@
 import type { ReportFilter, ReportRow, ReportTotals } from '@salver/core/api/routes/reports';
 import { sumMoney } from '@salver/core/rules/money';
+import { matchesSearch } from '@salver/core/search';
 import { useState, type ReactNode } from 'react';
 import { EmptyState, List, ReadView, SearchField, Table, Text, useLayout } from '@/components/ui';
 import { useMembership } from '@/contexts/MembershipContext';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useFormat } from '@/hooks/useFormat';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useRead } from '@/hooks/useRead';
@@ -11,7 +11,6 @@ import { useText } from '@/hooks/useText';
 import { ReportRowCard } from './ReportRowCard';
 import { ReportSummary } from './ReportSummary';
 import { useReportColumns } from './useReportColumns';
-import { useRowLimit } from './useRowLimit';
 
 const MIN_SEARCHABLE_ROWS = 10;
 
@@ -21,14 +20,8 @@ export function ReportView({ filter }: { filter: ReportFilter }): ReactNode {
   const isWide = useLayout() === 'wide';
   const { groupBy, from, to } = filter;
   const columns = useReportColumns(groupBy);
-  const { limit, loadMore } = useRowLimit();
   const [searchText, setSearchText] = useState('');
-  const search = useDebounced(searchText.trim()) || undefined;
-  const read = useRead(
-    'GET /reports',
-    { query: { ...filter, search, limit } },
-    { holdPrevious: true, throttleMs: 5000, keep: search ? 'never' : 'recent' },
-  );
+  const read = useRead('GET /reports', { query: filter }, { holdPrevious: true, throttleMs: 5000 });
 
   function openRow({ id }: ReportRow): void {
     if (id === null) navigate('Events');
@@ -40,16 +33,15 @@ export function ReportView({ filter }: { filter: ReportFilter }): ReactNode {
 
   return (
     <ReadView read={read}>
-      {({ rows, rowCount, matchCount, totals, unapprovedRowCount }) => {
+      {({ rows, totals, unapprovedRowCount }) => {
         const listProps = {
-          items: rows,
+          items: rows.filter(({ name, detail }) => matchesSearch(`${name} ${detail}`, searchText)),
           keyOf: (row: ReportRow) => row.id ?? 'none',
-          onEndReached: () => loadMore(rows.length, matchCount),
           header: (
             <>
               <ReportSummary {...{ totals, unapprovedRowCount, filter }} />
               {groupBy !== 'worker' && <ReportNotes totals={totals} />}
-              {(rowCount >= MIN_SEARCHABLE_ROWS || searchText !== '') && (
+              {(rows.length >= MIN_SEARCHABLE_ROWS || searchText !== '') && (
                 <SearchField
                   label={t('common.search')}
                   value={searchText}
@@ -60,7 +52,7 @@ export function ReportView({ filter }: { filter: ReportFilter }): ReactNode {
             </>
           ),
           empty:
-            rowCount > 0 ? (
+            rows.length > 0 ? (
               <EmptyState icon="search" title={t('common.noMatches')} />
             ) : (
               <EmptyState

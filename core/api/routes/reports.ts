@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { MAX_REPORT_ROWS, REPORT_GROUPINGS, REPORT_PAGE_SIZE } from '../../rules/reports';
-import { date, decimal, done, freeText, id, money } from '../fields';
+import { REPORT_GROUPINGS } from '../../rules/reports';
+import { date, decimal, done, id, money } from '../fields';
 import type { RouteGroup } from '../route';
 import { payTotals } from './payShapes';
 
@@ -67,27 +67,20 @@ const chargeRate = z.object({
 export type ChargeRate = z.infer<typeof chargeRate>;
 
 const clientParams = z.object({ clientId: id('client') });
-const limit = z.coerce.number<number>().int().min(1).max(MAX_REPORT_ROWS).default(REPORT_PAGE_SIZE);
 
 export const reportRoutes = {
   'GET /reports': {
     summary: 'Approved hours, cost and margin, grouped by worker, event, client or job title',
     access: 'manage',
-    /** `search` and `limit` select rows, and do not affect `totals`. */
-    query: reportFilter.extend({ search: freeText(100).optional(), limit }),
-    response: report.extend({
-      rowCount: z.number(),
-      /** The number of rows that match `search`. */
-      matchCount: z.number(),
-      unapprovedRowCount: z.number(),
-    }),
+    query: reportFilter,
+    response: report.extend({ unapprovedRowCount: z.number() }),
   },
   'GET /clients/:clientId/statement': {
     summary: "A client's approved hours at their charge rates, with one line per shift",
     access: 'manage',
     params: clientParams,
-    query: workFilter.extend({ limit }),
-    response: clientStatement.extend({ lineCount: z.number() }),
+    query: workFilter,
+    response: clientStatement,
   },
   'GET /clients/:clientId/charge-rates': {
     summary: "A client's charge rates, in date order",

@@ -1,5 +1,4 @@
 import { reportRoutes } from '@salver/core/api/routes/reports';
-import { matchesSearch } from '@salver/core/search';
 import { handle, type Feature } from '../../platform/feature';
 import { deleteChargeRate, listChargeRates, setChargeRate } from './chargeRates';
 import { loadClientStatement } from './clientStatement';
@@ -7,22 +6,9 @@ import { loadReport } from './report';
 
 export const reports: Feature = {
   routes: handle(reportRoutes, {
-    'GET /reports': async (scope, { query: { search, limit, ...filter } }) => {
-      const report = await loadReport(scope, filter);
-      const rows = search
-        ? report.rows.filter(({ name, detail }) => matchesSearch(`${name} ${detail}`, search))
-        : report.rows;
-      return {
-        ...report,
-        rows: rows.slice(0, limit),
-        rowCount: report.rows.length,
-        matchCount: rows.length,
-      };
-    },
-    'GET /clients/:clientId/statement': async (scope, { params, query }) => {
-      const { lines, ...statement } = await loadClientStatement(scope, { ...query, ...params });
-      return { ...statement, lines: lines.slice(0, query.limit), lineCount: lines.length };
-    },
+    'GET /reports': (scope, { query }) => loadReport(scope, query),
+    'GET /clients/:clientId/statement': (scope, { params, query }) =>
+      loadClientStatement(scope, { ...query, ...params }),
     'GET /clients/:clientId/charge-rates': async (scope, { params }) => ({
       rates: await listChargeRates(scope, params.clientId),
     }),
