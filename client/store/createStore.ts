@@ -13,4 +13,6 @@ export const createStore = (context: ReadContext): Store =>
         immutableCheck: false,
         serializableCheck: false,
       }).concat(reads.middleware),
+    // By default subscribers are notified on the next animation frame, which delays each response.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

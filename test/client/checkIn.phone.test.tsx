@@ -1,5 +1,5 @@
 import { Refusal } from '@salver/core/api/refusal';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { phoneOs, setAppState } from './support/phoneOs';
 import { createPhone, getIsoTime, pressButton } from './support/eventDay';
@@ -67,8 +67,8 @@ test('the distance refusal disappears when the worker reaches the venue', async 
   await pressButton('Check in');
   await screen.findByText(/You are 500\sm from the venue/);
   phoneOs.position = venuePosition;
-  await fireEventAsync.press(screen.getByRole('tab', { name: 'More' }));
-  await fireEventAsync.press(screen.getByRole('tab', { name: 'Check in' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'More' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Check in' }));
   await screen.findByText('You are at the venue');
   expect(screen.queryByText(/500\sm/)).toBeNull();
 });
