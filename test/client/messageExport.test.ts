@@ -1,7 +1,7 @@
 import { SENT_MESSAGE_PAGE_SIZE } from '@salver/server/features/privacy/export/sentMessages';
 import { beforeEach, expect, test } from 'vitest';
 import { fetchSentMessages } from '@/services/chat/sentMessages';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createMemoryStore } from '../../bench/support/memoryStore';
 import { setUpTestEnv } from '../support/setUpTestEnv';
 import { setUpGroup } from './support/chatGroup';
 
@@ -35,7 +35,7 @@ test('direct messages can be exported after a deletion request', async () => {
 
 test('a device without the private key exports no text', async () => {
   await marta.sendTexts(groupId, 'Hello');
-  const unlinkedDevice = { user: marta.user, secrets: createMemoryStorage() };
+  const unlinkedDevice = { user: marta.user, secrets: createMemoryStore() };
   expect(await exportMessages(unlinkedDevice)).toMatchObject([{ text: null }]);
 });
 
