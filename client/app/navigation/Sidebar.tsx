@@ -1,5 +1,6 @@
 import type { NavigationState } from '@react-navigation/native';
 import { BRAND } from '@salver/core/brand';
+import { SCREEN_PATHS, type ScreenName } from '@salver/core/screens';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,17 @@ import { NavItem } from './NavItem';
 import type { RegisteredScreen } from './registry';
 import { holds, useSiteMap } from './SiteMap';
 
+/** Returns the name of the item whose path contains the topmost route, or else the active tab's. */
+function getSelectedName(state: NavigationState, items: readonly RegisteredScreen[]): ScreenName {
+  const tabState = state.routes[0]?.state;
+  const activeTab = tabState?.routes[tabState.index ?? 0] ?? items[0];
+  const matchingItems = [activeTab, ...state.routes].flatMap((route) => {
+    const firstSegment = SCREEN_PATHS[route?.name as ScreenName]?.split('/')[0];
+    return items.filter(({ name }) => SCREEN_PATHS[name] === firstSegment);
+  });
+  return matchingItems.at(-1)?.name ?? 'More';
+}
+
 function Sidebar({ state, wide }: { state: NavigationState; wide: boolean }): ReactNode {
   const styles = useStyles();
   const t = useText();
@@ -19,11 +31,8 @@ function Sidebar({ state, wide }: { state: NavigationState; wide: boolean }): Re
   const { tabs } = site;
   const shortcuts = wide ? site.shortcuts : [];
 
-  const inTabs = state.routes[0]?.state;
-  const tab = inTabs?.routes[inTabs.index ?? 0] ?? tabs[0];
-  const trail = [tab, ...state.routes].map((route) => route?.name ?? '');
-  const selected = trail.filter((name) => holds([...tabs, ...shortcuts], name)).pop() ?? 'More';
-  const item = (screen: RegisteredScreen): ReactNode => (
+  const selected = getSelectedName(state, [...tabs, ...shortcuts]);
+  const renderItem = (screen: RegisteredScreen): ReactNode => (
     <NavItem
       key={screen.name}
       screen={screen}
@@ -55,9 +64,9 @@ function Sidebar({ state, wide }: { state: NavigationState; wide: boolean }): Re
       </Row>
       <ScrollView>
         <View role="tablist" aria-orientation="vertical" style={wide ? styles.list : styles.rail}>
-          {tabs.slice(0, -1).map(item)}
+          {tabs.slice(0, -1).map(renderItem)}
           {shortcuts.length > 0 && <View style={styles.rule} />}
-          {[...shortcuts, ...tabs.slice(-1)].map(item)}
+          {[...shortcuts, ...tabs.slice(-1)].map(renderItem)}
         </View>
       </ScrollView>
       {wide && (

@@ -29,7 +29,7 @@ export const shell = {
     credits: 'Data from',
     places: 'Towns and cities, under CC BY 4.0',
     addresses: 'Street addresses, under each source’s licence',
-    holidays: 'Public holidays, under CC BY-SA 3.0',
+    holidays: 'Public holidays, under CC BY-SA 4.0',
   },
   deactivated: 'You are no longer active in this agency. Your history and payslips stay here.',
   signOutQuestion: 'Sign out of Salver?',

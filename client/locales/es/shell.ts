@@ -31,7 +31,7 @@ export const shell: typeof en = {
     credits: 'Datos de',
     places: 'Pueblos y ciudades, con licencia CC BY 4.0',
     addresses: 'Direcciones, con la licencia de cada fuente',
-    holidays: 'Festivos, con licencia CC BY-SA 3.0',
+    holidays: 'Festivos, con licencia CC BY-SA 4.0',
   },
   deactivated: 'Ya no estás en activo en esta agencia. Tu historial y tus nóminas siguen aquí.',
   signOutQuestion: '¿Cerrar sesión en Salver?',

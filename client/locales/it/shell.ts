@@ -31,7 +31,7 @@ export const shell: typeof en = {
     credits: 'Dati di',
     places: 'Paesi e città, con licenza CC BY 4.0',
     addresses: 'Indirizzi, con la licenza di ogni fonte',
-    holidays: 'Giorni festivi, con licenza CC BY-SA 3.0',
+    holidays: 'Giorni festivi, con licenza CC BY-SA 4.0',
   },
   deactivated: 'Non sei più attivo in questa agenzia. Lo storico e i cedolini restano qui.',
   signOutQuestion: 'Uscire da Salver?',
