@@ -92,3 +92,11 @@ test('the offers that were skipped are listed after sending', async () => {
   await pressButton('Send 1 offer');
   expect(await screen.findByText('Booked on another shift')).toBeOnTheScreen();
 });
+
+test('Search longer plans the same dates again with the extended time limit', async () => {
+  const startPlan = jest.fn(() => ({ planId: READY_PLAN.id }));
+  const timedOutPlan = { ...READY_PLAN, review: { ...READY_PLAN.review, bound: 2 } };
+  await renderPlan(timedOutPlan, { 'POST /plans': startPlan });
+  await pressButton('Search longer');
+  expect(startPlan.mock.calls[0][0].body).toEqual({ dates: DATES, timeLimitSeconds: 120 });
+});

@@ -45,7 +45,7 @@ export const shifts = {
     expired: 'This offer expired before you answered.',
     withdrew: 'You withdrew from this shift.',
     taken_off: 'An organiser took you off this shift.',
-    no_show: 'You had not arrived, so your place was freed.',
+    no_show: 'You had not arrived, so your slot was freed.',
     deactivated: 'You are no longer on this shift.',
     booked_elsewhere: 'This offer ended, as you have another shift at the same time.',
     not_needed: 'This shift needs nobody else.',
