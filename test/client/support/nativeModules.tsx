@@ -1,8 +1,11 @@
 /** Stand-ins for the native code that jest-expo does not cover. */
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 configure({ asyncUtilTimeout: 30_000 });
+// The automatic cleanup yields before it unmounts, so pending timers update state outside `act`.
+afterEach(cleanupAsync);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
