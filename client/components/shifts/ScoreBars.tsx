@@ -10,9 +10,9 @@ export function ScoreBars({ score }: { score: Score }): ReactNode {
   const t = useText();
   const format = useFormat();
   return (
-    <Row gap={space.md} align="flex-start">
+    <Row align="flex-start">
       {SCORE_PARTS.map((part) => (
-        <Stack key={part} gap={space.xs} style={styles.part}>
+        <Stack key={part} gap={space.xs} style={part === 'skills' ? styles.widePart : styles.part}>
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {t(`shifts.score.${part}`)}
           </Text>
@@ -45,7 +45,8 @@ export function ScoreTotal({ score }: { score: Score }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The parts are equally wide unless a label needs more room.
-  part: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
+  part: { flex: 1 },
+  // The skills label is the longest in Spanish and Italian.
+  widePart: { flex: 1.15 },
   total: { minWidth: 44 },
 });

@@ -159,7 +159,7 @@ export function Screen({
         {footer ? (
           <View style={[styles.footer, { paddingBottom: homeBar }]}>
             <View style={column}>
-              <View style={styles.buttons}>
+              <View style={[styles.buttons, wide && styles.wideButtons]}>
                 <ButtonBar>{footer}</ButtonBar>
               </View>
             </View>
@@ -196,13 +196,8 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: shadow.floating,
   },
   footer: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
-  buttons: {
-    alignSelf: 'flex-end',
-    width: '100%',
-    maxWidth: WIDTHS.form + 2 * space.gutter,
-    paddingVertical: space.md,
-    paddingHorizontal: space.gutter,
-  },
+  wideButtons: { alignSelf: 'flex-end', width: '100%', maxWidth: WIDTHS.form + 2 * space.gutter },
+  buttons: { paddingVertical: space.md, paddingHorizontal: space.gutter },
   pane: {
     width: 380,
     borderLeftWidth: 1,
