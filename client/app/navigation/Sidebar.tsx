@@ -9,7 +9,7 @@ import { useMembership } from '@/contexts/MembershipContext';
 import { useText } from '@/hooks/useText';
 import { NavItem } from './NavItem';
 import type { RegisteredScreen } from './registry';
-import { holds, useSiteMap } from './SiteMap';
+import { useSiteMap } from './SiteMap';
 
 /** Returns the name of the item whose path contains the topmost route, or else the active tab's. */
 function getSelectedName(state: NavigationState, items: readonly RegisteredScreen[]): ScreenName {
