@@ -18,14 +18,30 @@ export const commitmentTo = (
   booked: boolean,
 ): Commitment => ({ shiftId: id, date, start, end, booked });
 
+/** Names each field, because V8 builds and reads a literal faster than an extended spread. */
+const toRosterWorker = (profile: StoredProfile): RosterWorker => ({
+  id: profile.id,
+  name: profile.name,
+  skills: profile.skills,
+  languages: profile.languages,
+  home: profile.home,
+  homeArea: profile.homeArea,
+  maxTravelKm: profile.maxTravelKm,
+  availability: profile.availability,
+  unavailableDates: profile.unavailableDates,
+  weeklyHoursCap: profile.weeklyHoursCap,
+  hasEmail: profile.hasEmail,
+  hasAccount: profile.hasAccount,
+  commitments: [],
+});
+
 /** Loads the active workers without their commitments, optionally restricted to `memberIds`. */
 export async function loadWorkers(
   scope: AgencyScope,
   memberIds?: readonly string[],
 ): Promise<RosterWorker[]> {
   const profiles = await (memberIds ? queryProfiles(scope, memberIds) : loadAllProfiles(scope));
-  // A key added after a spread gives each object its own hidden class in V8, which slows ranking.
-  return profiles.map((profile) => ({ commitments: [], ...profile }));
+  return profiles.map(toRosterWorker);
 }
 
 /** As `loadWorkers`, with each worker's bookings and live offers in the weeks of `shifts`. */
