@@ -2,7 +2,7 @@ import { groupBy } from '@salver/core/collections';
 import { getCalendarRange, unpackShifts } from '@salver/core/rules/calendar';
 import { filterShifts, getViewRange } from '@salver/core/rules/calendarView';
 import { isWithin, MINUTE, SECOND } from '@salver/core/rules/time';
-import { useMemo, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Agenda } from '@/components/calendar/Agenda';
 import { CalendarContext, type CalendarState } from '@/components/calendar/CalendarContext';
@@ -14,8 +14,7 @@ import { PlanningGrid } from '@/components/calendar/PlanningGrid';
 import { useCalendarParams } from '@/components/calendar/useCalendarParams';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { OffersButton } from '@/components/shifts/OffersButton';
-import { ShiftDetail } from '@/components/shifts/ShiftDetail';
-import { IconButton, ReadView, Screen, SidePane, useLayout } from '@/components/ui';
+import { Loading, IconButton, ReadView, Screen, SidePane, useLayout } from '@/components/ui';
 import { useCan } from '@/contexts/MembershipContext';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useNow } from '@/hooks/useNow';
@@ -27,6 +26,11 @@ import { useToday } from '@/hooks/useToday';
 const WORKER_FILTERS = { includeCancelled: true };
 /** The sidebar, the narrowest week grid and the side pane. Below it, a shift opens as a screen. */
 const MIN_WINDOW_WIDTH_FOR_PANE = 1280;
+
+const ShiftPane = lazy(async () => {
+  const module = await import('../shifts/ShiftScreen');
+  return { default: module.ShiftPane };
+});
 
 export default function CalendarScreen(): ReactNode {
   const t = useText();
@@ -107,7 +111,9 @@ export default function CalendarScreen(): ReactNode {
         sidePane={
           paneShiftId && (
             <SidePane title={t('shifts.shift')} onClose={() => params.setShiftId(undefined)}>
-              <ShiftDetail shiftId={paneShiftId} />
+              <Suspense fallback={<Loading />}>
+                <ShiftPane shiftId={paneShiftId} />
+              </Suspense>
             </SidePane>
           )
         }

@@ -30,7 +30,7 @@ function useChats(): Chats | undefined {
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
     async function startService(): Promise<void> {
-      const service = await import('@/services/chat/startChats').catch(() => undefined);
+      const service = await import('@/services/chat/lazyEntry').catch(() => undefined);
       if (isCancelled) return;
       if (!service) {
         retryTimer = setTimeout(startService, IMPORT_RETRY_DELAY_MS);

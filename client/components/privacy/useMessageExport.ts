@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useSend } from '@/hooks/useSend';
 import { useText } from '@/hooks/useText';
-import { fetchSentMessages, type SentMessage } from '@/services/chat/sentMessages';
+import type { SentMessage } from '@/services/chat/sentMessages';
 import { getRandomBytes } from '@/services/getRandomBytes';
 import { saveFile } from '@/services/saveFile';
 import { useAgencyDate } from './useAgencyDate';
@@ -26,6 +26,7 @@ export function useMessageExport(): Action {
   }
 
   return useAction(async () => {
+    const { fetchSentMessages } = await import('@/services/chat/lazyEntry');
     const messages = await fetchSentMessages({ member, secrets, getRandomBytes }, (offset) =>
       send('GET /me/messages', { query: { offset } }, { quiet: true }),
     );

@@ -27,8 +27,3 @@ export function ShiftView({ shiftId, read, twoColumns }: ShiftViewProps): ReactN
     </ReadView>
   );
 }
-
-/** The detail of a shift in one column, for a side pane. */
-export function ShiftDetail({ shiftId }: { shiftId: string }): ReactNode {
-  return <ShiftView shiftId={shiftId} read={useShiftDetail(shiftId)} />;
-}
