@@ -46,8 +46,9 @@ interface SituationParams {
 }
 
 /**
- * Selects `assignmentIds` and the open attendances of `memberIds`. The subselect hides the length of
- * `memberIds` from the planner, so that PostgreSQL reuses one generic plan.
+ * Selects `assignmentIds` and the open attendances of `memberIds`. The subselects hide the array
+ * lengths from the planner, so that it reuses one generic plan. The ids are combined with `union`
+ * because row-level security would not allow `||` in an index condition.
  */
 const selectSituationRows = prepareQuery(
   'select_situations',
@@ -79,9 +80,11 @@ const selectSituationRows = prepareQuery(
         selectVenueJson({ checkInRadiusM: param('checkInRadiusM') }).as('venue'),
       ])
       .where(
-        sql<boolean>`assignments.id = any(${param('assignmentIds')}::uuid[] || array(
-        select assignment_id from attendances
-        where status = 'open' and member_id = any((select ${param('memberIds')}::uuid[])::uuid[])))`,
+        sql<boolean>`assignments.id = any(array(
+        select unnest((select ${param('assignmentIds')}::uuid[]))
+        union all
+        select (select assignment_id from attendances where status = 'open' and member_id = target.id)
+        from unnest((select ${param('memberIds')}::uuid[])) as target (id)))`,
       )
       .compile(),
 );
