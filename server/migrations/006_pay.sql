@@ -126,6 +126,7 @@ create table pay_lines (
   agency_id uuid not null default current_agency(),
   payslip_id uuid not null,
   shift_id uuid not null,
+  -- Copied from the shift. Job titles are never deleted, so it needs no foreign key.
   job_title_id uuid not null,
   date date not null,
   time_zone text not null,
@@ -141,8 +142,7 @@ create table pay_lines (
   gross numeric not null,
   primary key (payslip_id, shift_id),
   foreign key (payslip_id, agency_id) references payslips on delete cascade,
-  foreign key (shift_id, agency_id) references shifts,
-  foreign key (job_title_id, agency_id) references job_titles
+  foreign key (shift_id, agency_id) references shifts
 );
 create index on pay_lines (shift_id);
 call isolate('pay_lines', 'select, insert');
