@@ -37,7 +37,7 @@ async function createSchedule(agency, worker, marker) {
   const createShift = (date) =>
     agency.createShift({ date, eventId: event.id, jobTitleId: jobTitle.id, headcount: 3 });
   await agency.createAttendance(await createShift('2027-04-28'), worker, { status: 'approved' });
-  const attendance = await agency.createAttendance(await createShift('2027-05-01'), worker);
+  const attendance = await agency.createAttendance(await createShift('2027-05-02'), worker);
   const shift = await createShift('2027-05-03');
   await agency.createBooking(shift, worker);
   const assignment = { id: attendance.assignmentId };
@@ -114,6 +114,24 @@ async function createWorkerRecords(env, agency, worker, { shift, payslip }) {
   };
 }
 
+function createPlan(env, agency, shift, worker) {
+  const entry = {
+    shiftId: shift.id,
+    memberIds: [worker.id],
+    slotCount: 2,
+    eligibleCount: 1,
+    solvedCount: 1,
+  };
+  return agency.insert('plans', {
+    status: 'ready',
+    fromDate: shift.date,
+    toDate: shift.date,
+    slotCount: entry.slotCount,
+    entries: JSON.stringify([entry]),
+    updatedAt: toIso(env.clock.now()),
+  });
+}
+
 /**
  * Creates an agency with one member of each kind and one record of each entity. `ids` maps every
  * entity that a request schema names to a record; personal records belong to `worker`. Names
@@ -130,6 +148,7 @@ export async function createPopulatedAgency(env, marker) {
     ...payroll,
     ...(await createWorkerRecords(env, agency, worker, { ...schedule, ...payroll })),
     member: worker,
+    plan: await createPlan(env, agency, schedule.shift, worker),
     skill: await agency.insert('skills', { name: `Skill ${marker}` }),
     invite: await manager.call('POST /invites', { body: { role: 'worker' } }),
   };

@@ -15,18 +15,24 @@ const SAMPLE_CSV = 'Name,Email\nAda Sample,ada@example.com\n';
 /** An end must differ from its start, but both fields get the same generated value. */
 const TIME_OVERRIDES = {
   end: '23:00',
-  inAt: '2027-05-01T16:00:00Z',
-  outAt: '2027-05-01T20:00:00Z',
+  inAt: '2027-05-02T17:00:00Z',
+  outAt: '2027-05-02T20:00:00Z',
 };
 const applyTimeOverrides = (sample) =>
   JSON.parse(JSON.stringify(sample), (key, value) => TIME_OVERRIDES[key] ?? value);
+
+function listSamples(key, definition) {
+  const samples = generateSampleRequests(definition, SAMPLE_OPTIONS).map(applyTimeOverrides);
+  // This route requires one of two optional fields, so its first sample, with neither, is invalid.
+  return key === 'POST /plans' ? samples.slice(1) : samples;
+}
 
 /** Every HTTP route and socket call, with sample requests generated from its schemas. */
 export const endpoints = Object.entries({ ...routes, ...socketCalls }).map(([key, definition]) => ({
   key,
   definition,
   access: definition.access,
-  samples: generateSampleRequests(definition, SAMPLE_OPTIONS).map(applyTimeOverrides),
+  samples: listSamples(key, definition),
 }));
 
 async function sendSocketCall(user, name, body) {
