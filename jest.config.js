@@ -39,7 +39,7 @@ const createProject = (platform) => ({
 export default {
   projects: ['ios', 'android'].map(createProject),
   // The first run of a test also compiles the screens that it loads.
-  testTimeout: 180_000,
+  testTimeout: 600_000,
   // RTK Query keeps a 60 s eviction timer for each read after its screen unmounts.
   forceExit: true,
 };

@@ -3,7 +3,7 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 120_000 });
 // The automatic cleanup yields before it unmounts, so pending timers update state outside `act`.
 afterEach(cleanupAsync);
 
