@@ -12,7 +12,7 @@ const restrict = (...patterns) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/', 'playwright-report/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'test-results/', 'playwright-report/']),
   expo,
   {
     rules: {

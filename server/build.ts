@@ -1,13 +1,4 @@
 import { build } from 'esbuild';
+import { buildOptions } from './buildOptions';
 
-await build({
-  entryPoints: ['main.ts', 'workers/*.ts'],
-  outdir: 'dist',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  sourcemap: true,
-  // Libraries load from node_modules. core/ is TypeScript, so it goes into the bundle.
-  packages: 'external',
-  alias: { '@salver/core': '../core' },
-});
+await build(buildOptions);

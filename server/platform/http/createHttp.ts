@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import { Refusal } from '@salver/core/api/refusal';
 import { FILE_NAME_HEADER, SERVER_TIME_HEADER } from '@salver/core/api/route';
 import type { Clock } from '@salver/core/rules/time';
@@ -12,6 +11,7 @@ import Fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import helmet from 'helmet';
 import { refusalBody, refusalFor } from '../refusalFor';
 import type { Settings } from '../settings';
 import { loggerOptions, logRequests, type LogStream } from './logging';
@@ -59,7 +59,11 @@ export async function createHttp(
     done(null, body),
   );
   await app.register(formBody);
-  await app.register(helmet, securityHeaders(settings));
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet(securityHeaders(settings));
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,

@@ -1,9 +1,9 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { HelmetOptions } from 'helmet';
 import type { Settings } from '../settings';
 
 const SELF = "'self'";
 
-export function securityHeaders({ publicUrl, googleMapsKey }: Settings): FastifyHelmetOptions {
+export function securityHeaders({ publicUrl, googleMapsKey }: Settings): HelmetOptions {
   const secure = publicUrl.startsWith('https:');
   const forMap = (...sources: string[]): string[] => (googleMapsKey ? sources : []);
   const google = forMap('https://*.googleapis.com', 'https://*.gstatic.com');

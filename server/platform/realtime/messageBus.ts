@@ -22,6 +22,8 @@ export interface MessageBus<Message> {
 /** The `application_name` of the bus's database connection. */
 export const BUS_APPLICATION_NAME = 'salver-fan-out';
 const CHANNEL = 'salver';
+/** Under load, this makes batches larger. The first message after a pause is still sent at once. */
+const MIN_BATCH_INTERVAL_MS = 10;
 const RECONNECT_DELAY = SECOND / 2;
 /** A heartbeat is an empty batch. It also detects a hung connection, through `query_timeout`. */
 const HEARTBEAT_INTERVAL = 10 * SECOND;
@@ -78,7 +80,7 @@ export async function connectMessageBus<Message>(
     do {
       const batch = sendBuffer;
       sendBuffer = [];
-      if (client) await sendBatch(client, batch);
+      if (client) await Promise.all([sendBatch(client, batch), sleep(MIN_BATCH_INTERVAL_MS)]);
     } while (sendBuffer.length > 0);
     activeFlush = undefined;
   }
