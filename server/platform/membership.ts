@@ -1,6 +1,7 @@
 import { prepareQuery, type CreatePlaceholder } from './database/preparedQuery';
 import type { Database } from './database/connect';
-import type { Agency, Caller } from './scope';
+import { isAnyOf } from './database/sql';
+import { CALLER_COLUMNS, type Agency, type Caller } from './scope';
 
 const selectMembership = prepareQuery(
   'select_membership',
@@ -35,4 +36,19 @@ export async function findMembership(
     agency,
     member: { id: memberId, name: memberName, role, active, deactivatedAt, language },
   };
+}
+
+/** Maps each of `sessionIds` that has a member in the transaction's agency to that member. */
+export async function listMembersBySession(
+  db: Database,
+  sessionIds: string[],
+): Promise<Map<string, Caller>> {
+  const rows = await db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.accountId', 'sessions.accountId')
+    .select('sessions.id as sessionId')
+    .select(CALLER_COLUMNS.map((column) => `members.${column}` as const))
+    .where(isAnyOf('sessions.id', sessionIds))
+    .execute();
+  return new Map(rows.map(({ sessionId, ...member }) => [sessionId, member]));
 }

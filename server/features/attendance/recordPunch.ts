@@ -1,113 +1,110 @@
 import { Refusal } from '@salver/core/api/refusal';
-import { unique } from '@salver/core/collections';
 import { whereabouts } from '@salver/core/rules/checkIn';
 import type { Punch, PunchOutcome } from '@salver/core/rules/punches';
 import { toIso } from '@salver/core/rules/time';
 import { sql } from 'kysely';
 import { prepareQuery, type CreatePlaceholder } from '../../platform/database/preparedQuery';
-import type { MemberScope } from '../../platform/scope';
+import { json } from '../../platform/database/sql';
+import type { AgencyScope, Caller } from '../../platform/scope';
 import { notifyThoseWho } from '../notices/notify';
 import { dropPingsAfterCheckOut } from './pings';
 import { getCheckInPosition } from './records';
 import { saveRecords, type RecordToSave } from './saveRecords';
 import { loadSituations, type StoredSituation } from './situations';
 
-interface PunchParams {
+export interface PunchEntry {
   punchId: string;
-  assignmentIds: string[];
-  direction: Punch['direction'];
-  at: string;
-  lat: number | undefined;
-  lng: number | undefined;
-  recordedBy: string;
-  byOrganiser: boolean;
-  receivedAt: string;
+  assignmentId: string;
+  recordedBy: Caller;
+  punch: Punch;
 }
 
-/** The subselect hides the length of `assignmentIds`, so that PostgreSQL reuses one generic plan. */
-const insertPunches = prepareQuery('insert_punches', (db, param: CreatePlaceholder<PunchParams>) =>
-  sql<{ assignmentId: string; memberId: string; isNew: boolean }>`
+/** `unnest` lowers the planner's row estimate from 100 to 10, which keeps it on the indexes. */
+const insertPunches = prepareQuery(
+  'insert_punches',
+  (db, param: CreatePlaceholder<{ rowsJson: string; byOrganiser: boolean }>) =>
+    sql<{ assignmentId: string; memberId: string; isNew: boolean }>`
     with targets as (
-      select assignments.id, member_id
-      from assignments join members on members.id = member_id
-      where assignments.id = any((select ${param('assignmentIds')}::uuid[])::uuid[])
-        and ((select ${param('byOrganiser')}::boolean) or member_id = ${param('recordedBy')})
+      select punch.*, member_id
+      from unnest(array(select json_populate_recordset(null::punches, ${param('rowsJson')}))) punch
+        join assignments on assignments.id = punch.assignment_id
+        join members on members.id = member_id
+      where (select ${param('byOrganiser')}::boolean) or member_id = recorded_by
       order by member_id
       for no key update of members
     ), inserted as (
       insert into punches (id, assignment_id, direction, at, lat, lng, recorded_by, received_at)
-      select ${param('punchId')}, targets.id, ${param('direction')}, ${param('at')},
-        ${param('lat')}, ${param('lng')}, ${param('recordedBy')}, ${param('receivedAt')}
-      from targets
+      select id, assignment_id, direction, at, lat, lng, recorded_by, received_at from targets
       on conflict do nothing
       returning assignment_id
     )
-    select id as assignment_id, member_id, id in (select assignment_id from inserted) as is_new
+    select assignment_id, member_id, assignment_id in (select assignment_id from inserted) as is_new
     from targets`.compile(db),
 );
 
 /**
- * Locks the members of `assignmentIds` and stores the punch for each assignment. Returns the
- * situations of the assignments that did not already have a punch with `punchId`.
+ * Locks the members of the entries' assignments and stores the punches. Returns the situations of
+ * the assignments that did not already have a punch with that `punchId`.
  */
-export async function receivePunch(
-  scope: MemberScope,
-  punchId: string,
-  punch: Punch,
-  assignmentIds: string[],
+export async function receivePunches(
+  scope: AgencyScope,
+  entries: PunchEntry[],
 ): Promise<StoredSituation[]> {
-  const rows = await insertPunches(scope.db, {
-    punchId,
-    assignmentIds,
+  const punchRows = entries.map(({ punchId, assignmentId, recordedBy, punch }) => ({
+    id: punchId,
+    assignment_id: assignmentId,
     direction: punch.direction,
     at: toIso(punch.at),
     lat: punch.fix?.lat,
     lng: punch.fix?.lng,
-    recordedBy: scope.member.id,
-    byOrganiser: punch.byOrganiser ?? false,
-    receivedAt: toIso(scope.now),
-  });
-  if (rows.length < unique(assignmentIds).length) throw new Refusal('not_found');
+    recorded_by: recordedBy.id,
+    received_at: toIso(scope.now),
+  }));
+  const byOrganiser = entries.every(({ punch }) => punch.byOrganiser);
+  const rows = await insertPunches(scope.db, { rowsJson: json(punchRows), byOrganiser });
+  if (rows.length < entries.length) throw new Refusal('not_found');
   const newRows = rows.filter((row) => row.isNew);
   return newRows.length > 0 ? loadSituations(scope, newRows) : [];
 }
 
-export interface Applied {
+interface AppliedPunch {
+  punch: Punch;
   situation: StoredSituation;
   outcome: PunchOutcome;
 }
 
-function buildRow({ member }: MemberScope, punch: Punch, applied: Applied): RecordToSave {
-  const { situation, outcome } = applied;
+function buildRow(
+  { member }: AgencyScope,
+  { punch, situation, outcome }: AppliedPunch,
+): RecordToSave {
   const row = { ...situation.row, ...outcome.record };
   if (!outcome.taken) return row;
   const { fix } = punch;
-  const usable = fix && whereabouts(fix, situation.booking.venue).side !== 'unclear';
-  const { lat, lng } = usable ? fix : { lat: null, lng: null };
-  const by = punch.byOrganiser ? member.id : null;
+  const isUsable = fix && whereabouts(fix, situation.booking.venue).side !== 'unclear';
+  const { lat, lng } = isUsable ? fix : { lat: null, lng: null };
+  const organiserId = punch.byOrganiser && member ? member.id : null;
   return punch.direction === 'in'
-    ? { ...row, checkInLat: lat, checkInLng: lng, checkInBy: by }
-    : { ...row, checkOutLat: lat, checkOutLng: lng, checkOutBy: by };
+    ? { ...row, checkInLat: lat, checkInLng: lng, checkInBy: organiserId }
+    : { ...row, checkOutLat: lat, checkOutLng: lng, checkOutBy: organiserId };
 }
 
-/** Stores what a punch has made of these rows, and tells those whom it concerns. */
-export async function storeOutcomes(
-  scope: MemberScope,
-  punch: Punch,
-  applied: Applied[],
-): Promise<void> {
+/** Stores the outcomes, notifies organisers of new claims, and emits `attendance.update`. */
+export async function storeOutcomes(scope: AgencyScope, applied: AppliedPunch[]): Promise<void> {
   const closedElsewhere = applied.flatMap(({ situation, outcome }) =>
     situation.elsewhere && outcome.elsewhere
       ? [{ ...situation.elsewhere.row, ...outcome.elsewhere }]
       : [],
   );
-  const rows = applied.map((one) => buildRow(scope, punch, one));
+  const results = applied.map((result) => ({ ...result, row: buildRow(scope, result) }));
   await saveRecords(scope, closedElsewhere);
-  await saveRecords(scope, rows);
+  await saveRecords(
+    scope,
+    results.map(({ row }) => row),
+  );
 
-  const taken = rows.filter((_, index) => applied[index]?.outcome.taken);
+  const taken = results.filter(({ outcome }) => outcome.taken);
   if (taken.length === 0) return;
-  const changed = [...closedElsewhere, ...taken];
+  const changed = [...closedElsewhere, ...taken.map(({ row }) => row)];
   await dropPingsAfterCheckOut(
     scope,
     changed.filter(({ status }) => status !== 'open').map(({ assignmentId }) => assignmentId),
@@ -116,8 +113,8 @@ export async function storeOutcomes(
     scope,
     'organise',
     taken
-      .filter(({ claim }) => punch.direction === 'in' && claim === 'pending')
-      .map(({ shiftId, memberId }) => ({ kind: 'claim', shiftId, aboutMemberId: memberId })),
+      .filter(({ punch, row }) => punch.direction === 'in' && row.claim === 'pending')
+      .map(({ row }) => ({ kind: 'claim', shiftId: row.shiftId, aboutMemberId: row.memberId })),
   );
   scope.emit({ organisers: true }, 'attendance.update', {
     updates: changed.map((row) => ({

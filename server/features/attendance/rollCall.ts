@@ -5,16 +5,25 @@ import { readStamp } from '@salver/core/rules/stamp';
 import type { InputOf } from '../../platform/feature';
 import type { MemberScope } from '../../platform/scope';
 import { recordAudit } from '../audit/record';
-import { receivePunch, storeOutcomes } from './recordPunch';
+import { receivePunches, storeOutcomes } from './recordPunch';
 
 type RollCall = InputOf<(typeof attendanceRoutes)['POST /roll-call']>['body'];
 
 export async function recordRollCall(scope: MemberScope, body: RollCall): Promise<void> {
   const { direction, scheduled } = body;
   const punch = { direction, fix: null, byOrganiser: true, ...readStamp(body, scope.now) };
-  const situations = await receivePunch(scope, body.id, punch, body.assignmentIds);
+  const entries = unique(body.assignmentIds).map((assignmentId) => ({
+    punchId: body.id,
+    assignmentId,
+    recordedBy: scope.member,
+    punch,
+  }));
+  const situations = await receivePunches(scope, entries);
   const applied = applyGroupPunch(situations, punch, scheduled);
-  await storeOutcomes(scope, punch, applied);
+  await storeOutcomes(
+    scope,
+    applied.map((result) => ({ ...result, punch })),
+  );
 
   await recordAudit(
     scope,

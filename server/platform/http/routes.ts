@@ -8,11 +8,12 @@ import {
 } from '@salver/core/api/route';
 import { validate } from '@salver/core/api/validate';
 import { sanitizeFileName } from '@salver/core/rules/files';
-import { rolesWith } from '@salver/core/rules/permissions';
+import { rolesWith, type Permission } from '@salver/core/rules/permissions';
 import { MINUTE, SECOND } from '@salver/core/rules/time';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { createCallBatcher, type BatchableHandler, type CallBatcher } from '../batchedCalls';
 import type { Handlers } from '../feature';
 import { memberCall } from '../memberCall';
 import type { Runtime } from '../runtime';
@@ -43,11 +44,12 @@ function send(reply: FastifyReply, { response }: RouteDefinition, result: unknow
     .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
 }
 
-async function answer(
+async function handleRequest(
   runtime: Runtime,
   route: RouteDefinition,
   handler: Handlers[string],
   request: FastifyRequest,
+  batcher?: CallBatcher,
 ): Promise<unknown> {
   const { signedIn, headers, ip } = request;
   const { access } = route;
@@ -65,9 +67,11 @@ async function answer(
   }
   const agencyId = validate(agencyHeader, headers)[AGENCY_HEADER];
   const touches = request.method !== 'GET' && !route.quiet;
-  return memberCall(runtime, { signedIn, agencyId, access, touches }, (scope) =>
-    handler(scope, input),
-  );
+  const runAlone = (): Promise<unknown> =>
+    memberCall(runtime, { signedIn, agencyId, access, touches }, (scope) => handler(scope, input));
+  return batcher
+    ? batcher(agencyId, { sessionId: signedIn.sessionId, input, runAlone })
+    : runAlone();
 }
 
 /** Serves a route table. A route with no known permission or no handler stops the start. */
@@ -99,6 +103,8 @@ export async function serveRoutes(
     }
     const handler = handlers[key];
     if (!handler) throw new Error(`${key} has no handler`);
+    const { handleBatch } = handler as Partial<BatchableHandler<unknown>>;
+    const batcher = handleBatch && createCallBatcher(runtime, access as Permission, handleBatch);
     const { method, path } = splitRouteKey(key);
     app.route({
       method,
@@ -110,7 +116,7 @@ export async function serveRoutes(
         send(
           reply.header('cache-control', 'no-store'),
           route,
-          await answer(runtime, route, handler, request),
+          await handleRequest(runtime, route, handler, request, batcher),
         ),
     });
   }
