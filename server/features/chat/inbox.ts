@@ -37,9 +37,13 @@ async function listInboxRows(
   limit: number,
 ): Promise<InboxRow[]> {
   const yesterday = addDays(localDate(scope.now, scope.agency.timeZone), -1);
+  const inboxRows = selectInboxRows(scope.member.id);
   const { rows } = await sql<InboxRow>`
-    select * from (${selectInboxRows(scope.member.id)}) inbox
-    where last_activity_at is not null or event_end_date >= ${search ? '-infinity' : yesterday}
+    select * from (
+      ${inboxRows} and last_activity_at is not null
+      union all
+      ${inboxRows} and last_activity_at is null and end_date >= ${search ? '-infinity' : yesterday}
+    ) inbox
     order by last_activity_at desc nulls last, abs(event_date - ${yesterday}::date), id
     limit ${search ? null : limit}`.execute(scope.db);
   return rows.filter(({ name }) => matchesSearch(name, search)).slice(0, limit);

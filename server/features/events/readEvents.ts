@@ -52,7 +52,8 @@ function selectEventSummaries({
         where ${liveShifts} and assignments.state = 'accepted')`.as('accepted'),
       sql<number>`(select count(*) from shifts join assignments on assignments.shift_id = shifts.id
         where ${liveShifts} and ${isLiveOffer})`.as('offered'),
-      sql<boolean>`exists (select from shifts
+      // With `exists`, the planner would evaluate this for every upcoming shift of the agency.
+      sql<boolean>`(select count(*) > 0 from shifts
         where ${liveShifts} and ends_at > ${toIso(now)} and headcount > (
           select count(*) from assignments
           where shift_id = shifts.id and (state = 'accepted' or ${isLiveOffer})))`.as(
