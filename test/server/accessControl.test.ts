@@ -30,7 +30,7 @@ const initialTargetRows = await getAgencyRows(env.db, target.id);
 
 const isMemberEndpoint = ({ access }) => access !== 'public' && access !== 'account';
 const isPermitted = (user, endpoint) => !isMemberEndpoint(endpoint) || can(user, endpoint.access);
-const withIdsOf = (agency, sample) => resolveIds(sample, ({ entity }) => agency.ids[entity]);
+const fillAgencyIds = (agency, sample) => resolveIds(sample, ({ entity }) => agency.ids[entity]);
 
 /** Returns the response body as text. A zip file, such as a workbook, is decompressed. */
 function getResponseText({ body }) {
@@ -50,7 +50,7 @@ function findLeakedValues(response, input, privateValues) {
 
 async function expectRejected(user, endpoint, expectedStatus) {
   for (const sample of endpoint.samples) {
-    const { status } = await callEndpoint(user, endpoint, withIdsOf(target, sample));
+    const { status } = await callEndpoint(user, endpoint, fillAgencyIds(target, sample));
     expect(status).toBe(expectedStatus);
   }
 }
@@ -118,7 +118,7 @@ describe.each(protectedEndpoints.map((endpoint) => [endpoint.key, endpoint]))(
         ...(role === 'colleague' ? [agency.worker.email, agency.worker.phone] : []),
       ];
       for (const sample of samples) {
-        const input = withIdsOf(agency, sample);
+        const input = fillAgencyIds(agency, sample);
         const response = await callEndpoint(agency[role], endpoint, input);
         const hasPrivateIdInPath = listIdFields(sample.params ?? {}).some(({ entity }) =>
           privateEntities.includes(entity),
@@ -140,7 +140,7 @@ describe.each(protectedEndpoints.map((endpoint) => [endpoint.key, endpoint]))(
           );
         const initialRows = await getWorkerRows();
         for (const sample of samples) {
-          await callEndpoint(agency.colleague, endpoint, withIdsOf(agency, sample));
+          await callEndpoint(agency.colleague, endpoint, fillAgencyIds(agency, sample));
         }
         expect(await getWorkerRows()).toEqual(initialRows);
       });
@@ -156,7 +156,7 @@ describe.each(protectedEndpoints.map((endpoint) => [endpoint.key, endpoint]))(
           );
           const responses = [];
           for (const owner of owners) {
-            responses.push(await callEndpoint(owner, endpoint, withIdsOf(agency, sample)));
+            responses.push(await callEndpoint(owner, endpoint, fillAgencyIds(agency, sample)));
           }
           expect(responses).toContainEqual(
             expect.objectContaining({ status: expect.toBeOneOf([200, 409]) }),
@@ -189,7 +189,7 @@ test("no read route returns a worker's home coordinates to a manager", async () 
     const response = await callEndpoint(
       agency.manager,
       endpoint,
-      withIdsOf(agency, endpoint.samples[0]),
+      fillAgencyIds(agency, endpoint.samples[0]),
     );
     expect(getResponseText(response), endpoint.key).not.toContain(String(WORKER_HOME.homeLat));
   }
