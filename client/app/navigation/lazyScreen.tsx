@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { Loading } from '@/components/ui';
 import { observable } from '@/services/observable';
 import type { ScreenDefinition } from './ScreenDefinition';
@@ -10,7 +10,8 @@ export const isFirstScreenMounted = observable(false);
 export function createLazyScreen(loadModule: ScreenDefinition['load']): ComponentType {
   let cachedScreen: ComponentType | undefined;
 
-  return function LazyScreen(): ReactNode {
+  // Without `memo`, each navigation would render every mounted screen again.
+  return memo(function LazyScreen(): ReactNode {
     const [{ Screen, error }, setResult] = useState<{ Screen?: ComponentType; error?: unknown }>({
       Screen: cachedScreen,
     });
@@ -27,5 +28,5 @@ export function createLazyScreen(loadModule: ScreenDefinition['load']): Componen
     }, [Screen]);
     if (error) throw error;
     return Screen ? <Screen /> : <Loading />;
-  };
+  });
 }
